@@ -1,0 +1,61 @@
+import pluralize from 'pluralize';
+
+import { BROAD_ENTRIES, SPECIFIC_ENTRIES, type CatalogEntry, type TopicCategory } from './catalog';
+
+export type { TopicCategory };
+
+export interface Topic {
+  label: string;
+  category: TopicCategory;
+  /** A Material icon name. */
+  icon: string;
+  synonyms: readonly string[];
+  /** True for the label of a whole category, such as "food". */
+  isBroad: boolean;
+}
+
+export const TOPIC_CATEGORIES = Object.keys(BROAD_ENTRIES) as TopicCategory[];
+
+function createTopic(entry: CatalogEntry, category: TopicCategory, isBroad: boolean): Topic {
+  const [label, icon, synonyms] = entry;
+  return { label, category, icon, synonyms, isBroad };
+}
+
+export const TOPICS: readonly Topic[] = TOPIC_CATEGORIES.flatMap(category => [
+  createTopic(BROAD_ENTRIES[category], category, true),
+  ...SPECIFIC_ENTRIES[category].map(entry => createTopic(entry, category, false)),
+]);
+
+const topicsBySpelling = new Map<string, Topic>();
+for (const topic of TOPICS) {
+  for (const name of [topic.label, ...topic.synonyms]) {
+    topicsBySpelling.set(name, topic);
+    topicsBySpelling.set(pluralize.singular(name), topic);
+    topicsBySpelling.set(pluralize.plural(name), topic);
+  }
+}
+
+/** Applies NFKC, lowercases, collapses whitespace and removes a leading "#". */
+export function foldLabel(text: string): string {
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[‘’]/g, "'")
+    .replace(/^[\s#]+/, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+export function findTopic(text: string): Topic | undefined {
+  return topicsBySpelling.get(foldLabel(text));
+}
+
+/** Returns the form in which labels are stored and compared: "#Soccer" → "football match". */
+export function normalizeLabel(text: string): string {
+  return findTopic(text)?.label ?? foldLabel(text);
+}
+
+export function getBroadLabel(category: TopicCategory): string {
+  const [label] = BROAD_ENTRIES[category];
+  return label;
+}
