@@ -1,4 +1,18 @@
+const UNTRANSPILED_PACKAGES = [
+  '@gorhom',
+  '@notifee',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'expo',
+  'nativewind',
+  'react-native',
+  'standard-navigation',
+];
+
 module.exports = {
+  globalSetup: '<rootDir>/test/backend/globalSetup.js',
+  globalTeardown: '<rootDir>/test/backend/globalTeardown.ts',
   testTimeout: 60_000,
   projects: [
     {
@@ -6,9 +20,22 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: [
         '<rootDir>/{backend,contract,dev,scripts}/**/*.test.ts',
-        '<rootDir>/test/native-projects/**/*.test.ts',
+        '<rootDir>/test/{backend,native-projects}/**/*.test.ts',
       ],
       transform: { '\\.ts$': '@swc/jest' },
+    },
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      testMatch: [
+        '<rootDir>/src/**/*.test.{ts,tsx}',
+        '<rootDir>/test/acceptance/**/*.test.{ts,tsx}',
+      ],
+      resolver: 'react-native-worklets/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+      transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+      // The same package's source, as Metro resolves it. Its CommonJS build throws on import.
+      moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     },
   ],
 };

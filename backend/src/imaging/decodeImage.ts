@@ -2,6 +2,8 @@ import { IMAGE_MAX_EDGE, IMAGE_MAX_PIXELS } from '@samesky/contract';
 import decodeHeic from 'heic-decode';
 import sharp, { type Sharp } from 'sharp';
 
+import { AppError } from '../appError';
+
 /** Upright 8-bit sRGB pixels, three channels, row by row. */
 export interface RgbImage {
   pixels: Uint8Array;
@@ -21,14 +23,18 @@ async function openImageFile(file: Uint8Array): Promise<Sharp> {
 
 /** Decodes `file` by its content, to at most IMAGE_MAX_EDGE pixels on the long edge. */
 export async function decodeImage(file: Uint8Array): Promise<RgbImage> {
-  const image = await openImageFile(file);
-  const { data, info } = await image
-    .resize(IMAGE_MAX_EDGE, IMAGE_MAX_EDGE, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .toColourspace('srgb')
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  return { pixels: data, width: info.width, height: info.height };
+  try {
+    const image = await openImageFile(file);
+    const { data, info } = await image
+      .resize(IMAGE_MAX_EDGE, IMAGE_MAX_EDGE, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .toColourspace('srgb')
+      .raw()
+      .toBuffer({ resolveWithObject: true });
+    return { pixels: data, width: info.width, height: info.height };
+  } catch (cause) {
+    throw new AppError('UNREADABLE_IMAGE', 'The image data is corrupt or truncated', { cause });
+  }
 }
 
 export function openRgbImage({ pixels, width, height }: RgbImage): Sharp {

@@ -1,0 +1,7 @@
+import type { Database } from '../../database/pool';
+
+export interface AccountDeletionRepository {}
+
+export function createAccountDeletionRepository(_database: Database): AccountDeletionRepository {
+  return {};
+}

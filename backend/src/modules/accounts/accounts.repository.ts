@@ -1,0 +1,64 @@
+import type { Database } from '../../database/pool';
+
+export interface PublicUserRecord {
+  id: string;
+  username: string;
+  avatarImageId: string | null;
+}
+
+export interface UserRecord extends PublicUserRecord {
+  /** Only a verified address is stored. */
+  email: string | null;
+  profileShared: boolean;
+  adultConfirmed: boolean;
+  suspendedAt: Date | null;
+  createdAt: Date;
+}
+
+export type NewUser = Pick<UserRecord, 'id' | 'username' | 'createdAt'>;
+
+export interface AccountRepository {
+  /** Returns null if the username is taken. */
+  insertUser(user: NewUser): Promise<UserRecord | null>;
+  findUserById(userId: string): Promise<UserRecord | null>;
+  findUserByUsername(username: string): Promise<UserRecord | null>;
+}
+
+export const USER_COLUMNS = `
+  users.id, users.username, users.email, users.avatar_image_id AS "avatarImageId",
+  users.profile_shared AS "profileShared", users.adult_confirmed AS "adultConfirmed",
+  users.suspended_at AS "suspendedAt", users.created_at AS "createdAt"`;
+
+/** An SQL expression for the `PublicUserRecord` of the row `users`. */
+export const PUBLIC_USER_JSON = `json_build_object(
+  'id', users.id, 'username', users.username, 'avatarImageId', users.avatar_image_id)`;
+
+export function createAccountRepository(database: Database): AccountRepository {
+  return {
+    async insertUser({ id, username, createdAt }) {
+      const { rows } = await database.query<UserRecord>(
+        `INSERT INTO users (id, username, created_at) VALUES ($1, $2, $3)
+         ON CONFLICT (username) DO NOTHING
+         RETURNING ${USER_COLUMNS}`,
+        [id, username, createdAt],
+      );
+      return rows[0] ?? null;
+    },
+
+    async findUserById(userId) {
+      const { rows } = await database.query<UserRecord>(
+        `SELECT ${USER_COLUMNS} FROM users WHERE id = $1`,
+        [userId],
+      );
+      return rows[0] ?? null;
+    },
+
+    async findUserByUsername(username) {
+      const { rows } = await database.query<UserRecord>(
+        `SELECT ${USER_COLUMNS} FROM users WHERE username = $1`,
+        [username],
+      );
+      return rows[0] ?? null;
+    },
+  };
+}

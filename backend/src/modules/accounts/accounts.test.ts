@@ -1,0 +1,71 @@
+import { setUpTestBackend, STORES } from '../../../../test/backend/testBackend';
+import { createTestUser } from '../../../../test/factories/users';
+
+describe.each(STORES)('accounts on %s', store => {
+  const backend = setUpTestBackend(store);
+
+  it('stores the username trimmed and in lowercase', async () => {
+    const response = await backend.anonymous.post('/accounts', { username: ' Sky_Fan ' });
+
+    expect(response.status).toBe(201);
+    expect(response.body.user.username).toBe('sky_fan');
+  });
+
+  it('returns a token that identifies the new user', async () => {
+    const user = await createTestUser(backend, 'sky_fan');
+
+    const response = await user.get('/me');
+
+    expect(response.body).toMatchObject({ username: 'sky_fan', email: null, profileShared: false });
+  });
+
+  it('rejects a username that differs from an existing one only by case', async () => {
+    await createTestUser(backend, 'sky_fan');
+
+    const response = await backend.anonymous.post('/accounts', { username: 'Sky_Fan' });
+
+    expect(response.status).toBe(409);
+    expect(response.body.error.code).toBe('USERNAME_TAKEN');
+  });
+
+  it('gives a username to exactly one of several concurrent requests', async () => {
+    const usernames = ['sky_fan', 'Sky_Fan', 'SKY_FAN', 'sky_Fan'];
+
+    const responses = await Promise.all(
+      usernames.map(username => backend.anonymous.post('/accounts', { username })),
+    );
+
+    expect(responses.map(response => response.status).sort()).toEqual([201, 409, 409, 409]);
+  });
+
+  it.each(['ab', 'a'.repeat(21), 'sky fan', 'sky-fan', 'café', 'sky🌅'])(
+    'rejects the malformed username %j',
+    async username => {
+      const response = await backend.anonymous.post('/accounts', { username });
+
+      expect(response.body.error.code).toBe('INVALID_INPUT');
+    },
+  );
+
+  it.each(['admin', 'Admin', '_admin_', 'samesky'])(
+    'rejects the reserved username %j',
+    async username => {
+      const response = await backend.anonymous.post('/accounts', { username });
+
+      expect(response.body.error.code).toBe('USERNAME_RESERVED');
+    },
+  );
+
+  it.each([
+    ['new_name', true],
+    ['SKY_FAN', false],
+    ['admin', false],
+    ['ab', false],
+  ])('reports the availability of %j as %j', async (username, expected) => {
+    await createTestUser(backend, 'sky_fan');
+
+    const response = await backend.anonymous.get(`/usernames/${username}/available`);
+
+    expect(response.body).toEqual({ available: expected });
+  });
+});

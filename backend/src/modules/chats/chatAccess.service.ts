@@ -1,0 +1,25 @@
+import { AppError } from '../../appError';
+import type { Repositories } from '../../database/repositories';
+import type { ChatAccess } from './chatAccess.repository';
+
+/** A private chat is indistinguishable from a missing one for anyone outside it. */
+export function assertReadable(
+  access: ChatAccess | undefined,
+  chatId: string,
+): asserts access is ChatAccess {
+  if (!access || (access.role === null && !access.isPublic)) {
+    throw new AppError('CHAT_NOT_FOUND', `Chat ${chatId} does not exist`);
+  }
+  if (access.isBanned) throw new AppError('BANNED', `The user is banned from chat ${chatId}`);
+}
+
+/** Throws unless the user may read the chat. Pass the result to `getChatPermissions`. */
+export async function requireChatAccess(
+  repositories: Repositories,
+  userId: string,
+  chatId: string,
+): Promise<ChatAccess> {
+  const [access] = await repositories.chatAccess.listAccess([{ chatId, userId }]);
+  assertReadable(access, chatId);
+  return access;
+}

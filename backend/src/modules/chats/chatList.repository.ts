@@ -1,0 +1,7 @@
+import type { Database } from '../../database/pool';
+
+export interface ChatListRepository {}
+
+export function createChatListRepository(_database: Database): ChatListRepository {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { Database } from '../../database/pool';
+
+export interface DiscoverRepository {}
+
+export function createDiscoverRepository(_database: Database): DiscoverRepository {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { AppContext } from '../../context';
+
+export function registerNotificationEvents(_context: AppContext): void {}

@@ -1,0 +1,3 @@
+import type { AppContext } from '../../context';
+
+export function registerPostEvents(_context: AppContext): void {}

@@ -1,0 +1,3 @@
+import type { AppContext } from '../../context';
+
+export function registerSelfieEvents(_context: AppContext): void {}

@@ -1,0 +1,62 @@
+import type { Role } from '@samesky/contract';
+
+import type {
+  ChatAccess,
+  ChatAccessRepository,
+  ChatUserPair,
+} from '../../backend/src/modules/chats/chatAccess.repository';
+import { findMembership } from './memberships.memory';
+import type { MemoryTables } from './memoryTables';
+
+function getDiscussionRole(
+  tables: MemoryTables,
+  channel: { id: string; ownerId: string },
+  userId: string,
+): Role | null {
+  if (channel.ownerId === userId) return 'admin';
+  const isFollower = tables.follows.some(
+    row => row.channelId === channel.id && row.userId === userId,
+  );
+  return isFollower ? 'publisher' : null;
+}
+
+function findAccess(tables: MemoryTables, { chatId, userId }: ChatUserPair): ChatAccess | null {
+  const chat = tables.chats.find(({ id }) => id === chatId);
+  if (!chat) return null;
+  const identity = { chatId, userId, kind: chat.kind, type: chat.type };
+
+  const post = tables.posts.find(({ discussionChatId }) => discussionChatId === chatId);
+  const channel = tables.channels.find(({ id }) => id === post?.channelId);
+  if (post && channel) {
+    return {
+      ...identity,
+      role: getDiscussionRole(tables, channel, userId),
+      isPublic: channel.privacy === 'public',
+      isBanned: tables.channelBans.some(
+        ban => ban.channelId === channel.id && ban.userId === userId,
+      ),
+      post: { id: post.id, channelId: channel.id, authorId: channel.ownerId },
+    };
+  }
+  return {
+    ...identity,
+    role: findMembership(tables, chatId, userId)?.role ?? null,
+    isPublic: chat.privacy === 'public',
+    isBanned: tables.chatBans.some(ban => ban.chatId === chatId && ban.userId === userId),
+    post: null,
+  };
+}
+
+export function createMemoryChatAccessRepository(tables: MemoryTables): ChatAccessRepository {
+  return {
+    listAccess: async pairs => pairs.flatMap(pair => findAccess(tables, pair) ?? []),
+
+    listJoinedIds: async userId => ({
+      chatIds: tables.memberships.filter(row => row.userId === userId).map(row => row.chatId),
+      channelIds: [
+        ...tables.follows.filter(row => row.userId === userId).map(row => row.channelId),
+        ...tables.channels.filter(row => row.ownerId === userId).map(row => row.id),
+      ],
+    }),
+  };
+}
