@@ -1,0 +1,3 @@
+export const PHONE_PLATFORMS = ['android', 'ios'] as const;
+
+export type PhonePlatform = (typeof PHONE_PLATFORMS)[number];
