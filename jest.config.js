@@ -33,6 +33,7 @@ module.exports = {
       ],
       resolver: 'react-native-worklets/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/app/setup.ts'],
       transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
       // The same package's source, as Metro resolves it. Its CommonJS build throws on import.
       moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },

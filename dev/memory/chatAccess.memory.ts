@@ -5,6 +5,7 @@ import type {
   ChatAccessRepository,
   ChatUserPair,
 } from '../../backend/src/modules/chats/chatAccess.repository';
+import { isEitherBlocked } from './blocks.memory';
 import { findMembership } from './memberships.memory';
 import type { MemoryTables } from './memoryTables';
 
@@ -23,7 +24,12 @@ function getDiscussionRole(
 function findAccess(tables: MemoryTables, { chatId, userId }: ChatUserPair): ChatAccess | null {
   const chat = tables.chats.find(({ id }) => id === chatId);
   if (!chat) return null;
-  const identity = { chatId, userId, kind: chat.kind, type: chat.type };
+  const isBlocked =
+    chat.kind !== 'group' &&
+    tables.memberships.some(
+      row => row.chatId === chatId && isEitherBlocked(tables, userId, row.userId),
+    );
+  const identity = { chatId, userId, kind: chat.kind, type: chat.type, isBlocked };
 
   const post = tables.posts.find(({ discussionChatId }) => discussionChatId === chatId);
   const channel = tables.channels.find(({ id }) => id === post?.channelId);

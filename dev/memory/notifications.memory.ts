@@ -2,5 +2,5 @@ import type { NotificationRepository } from '../../backend/src/modules/notificat
 import type { MemoryTables } from './memoryTables';
 
 export function createMemoryNotificationRepository(_tables: MemoryTables): NotificationRepository {
-  return {};
+  return { enqueuePostFanout: async () => {} };
 }

@@ -6,8 +6,18 @@ export interface BlockRecord {
   createdAt: Date;
 }
 
-export interface BlockRepository {}
+export interface BlockRepository {
+  isEitherBlocked(firstUserId: string, secondUserId: string): Promise<boolean>;
+}
 
-export function createBlockRepository(_database: Database): BlockRepository {
-  return {};
+export function createBlockRepository(database: Database): BlockRepository {
+  return {
+    async isEitherBlocked(firstUserId, secondUserId) {
+      const { rows } = await database.query(
+        'SELECT FROM blocks WHERE (blocker_id, blocked_id) IN (($1, $2), ($2, $1))',
+        [firstUserId, secondUserId],
+      );
+      return rows.length > 0;
+    },
+  };
 }

@@ -11,6 +11,8 @@ export interface ChatUserPair {
 export interface ChatAccess extends ChatUserPair, ChatParticipation {
   isPublic: boolean;
   isBanned: boolean;
+  /** True in a DM or selfie room where either member has blocked the other. */
+  isBlocked: boolean;
   /** Set for a post discussion. */
   post: { id: string; channelId: string; authorId: string } | null;
 }
@@ -34,7 +36,14 @@ export function createChatAccessRepository(database: Database): ChatAccessReposi
         name: 'list-chat-access',
         text: `
           SELECT pair.chat_id AS "chatId", pair.user_id AS "userId", chats.kind, chats.type,
-            access.*
+            access.*,
+            chats.kind IN ('dm', 'selfie') AND (
+              SELECT count(*) > 0
+              FROM memberships AS other
+              JOIN blocks ON (blocker_id, blocked_id) IN (
+                (pair.user_id, other.user_id), (other.user_id, pair.user_id))
+              WHERE other.chat_id = chats.id
+            ) AS "isBlocked"
           FROM unnest($1::uuid[], $2::uuid[]) AS pair (chat_id, user_id)
           JOIN chats ON chats.id = pair.chat_id
           CROSS JOIN LATERAL (

@@ -6,8 +6,11 @@ export interface NotificationRecord {
   createdAt: Date;
 }
 
-export interface NotificationRepository {}
+export interface NotificationRepository {
+  /** Call this in the transaction that inserts the post. A job then notifies the followers. */
+  enqueuePostFanout(postId: string): Promise<void>;
+}
 
 export function createNotificationRepository(_database: Database): NotificationRepository {
-  return {};
+  return { enqueuePostFanout: async () => {} };
 }
