@@ -7,6 +7,7 @@ import { labelListSchema, searchQuerySchema } from './text';
 /** The labels of one photo. Only its owner can read it; the photo itself is never stored. */
 export const captureSchema = z.object({
   id: idSchema,
+  userId: idSchema,
   /** Best first. Empty if the photo shows nothing recognizable. */
   labels: z.array(z.string()),
   alternativeLabels: z.array(z.string()),
@@ -27,5 +28,8 @@ export type UpdateCaptureRequest = z.infer<typeof updateCaptureRequestSchema>;
 export const topicQuerySchema = z.object({ query: searchQuerySchema.default('') });
 
 /** `GET /topics`: completions from the catalog and from public chats and channels, best first. */
-export const topicCompletionsSchema = z.object({ items: z.array(z.object({ label: z.string() })) });
+export const topicCompletionsSchema = z.object({
+  items: z.array(z.object({ label: z.string() })),
+  nextCursor: z.null(),
+});
 export type TopicCompletions = z.infer<typeof topicCompletionsSchema>;
