@@ -30,6 +30,7 @@ CREATE TABLE follows (
   PRIMARY KEY (channel_id, user_id)
 );
 CREATE INDEX follows_user_index ON follows (user_id);
+CREATE INDEX follows_recency_index ON follows (channel_id, created_at, user_id);
 
 CREATE TABLE channel_bans (
   channel_id uuid NOT NULL REFERENCES channels ON DELETE CASCADE,
@@ -47,10 +48,12 @@ CREATE TABLE posts (
   text text NOT NULL CHECK (char_length(text) <= 5000),
   image_id text,
   discussion_chat_id uuid NOT NULL UNIQUE REFERENCES chats ON DELETE CASCADE,
+  is_pinned boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL,
   edited_at timestamptz,
   UNIQUE (channel_id, sequence),
   UNIQUE (channel_id, client_post_id),
   CHECK (text <> '' OR image_id IS NOT NULL)
 );
+CREATE UNIQUE INDEX posts_pinned_index ON posts (channel_id) WHERE is_pinned;
 CALL add_image_reference('posts', 'image_id');

@@ -8,6 +8,8 @@ import { locationFields, locationPairCheck } from './location';
 import { labelSchema, multilineTextSchema, nameSchema } from './text';
 import { publicUserSchema } from './users';
 
+export const UNREAD_POST_COUNT_LIMIT = 100;
+
 /** What profiles and invite previews show of a channel. */
 export const channelSummarySchema = z.object({
   id: idSchema,
@@ -32,32 +34,61 @@ export const channelSchema = channelSummarySchema.extend({
   createdAt: timestampSchema,
   role: z.enum(['owner', 'follower']).nullable(),
   isMuted: z.boolean(),
+  pinnedPostId: idSchema.nullable(),
 });
 export type Channel = z.infer<typeof channelSchema>;
 
 /** An item of `GET /channels`: a channel that the user owns or follows. */
 export const channelListItemSchema = channelSchema.extend({
+  /** Unread posts, counted up to `UNREAD_POST_COUNT_LIMIT`. Always 0 for the owner. */
   unreadCount: z.int(),
   lastActivityAt: timestampSchema,
-  lastPost: z.object({ text: z.string(), hasImage: z.boolean() }).nullable(),
+  lastPost: z
+    .object({ id: idSchema, sequence: z.int(), text: z.string(), hasImage: z.boolean() })
+    .nullable(),
 });
 export type ChannelListItem = z.infer<typeof channelListItemSchema>;
 
-export const createChannelRequestSchema = z
-  .object({
-    name: nameSchema,
-    description: multilineTextSchema.max(DESCRIPTION_MAX_LENGTH).default(''),
-    privacy: privacySchema,
-    tag: labelSchema.nullish(),
-    imageId: imageIdSchema.nullish(),
-    ...locationFields,
-  })
+const descriptionSchema = multilineTextSchema.max(DESCRIPTION_MAX_LENGTH);
+
+const channelSettingsSchema = z.object({
+  name: nameSchema,
+  description: descriptionSchema,
+  privacy: privacySchema,
+  tag: labelSchema.nullish(),
+  imageId: imageIdSchema.nullish(),
+  ...locationFields,
+});
+
+export const createChannelRequestSchema = channelSettingsSchema
+  .extend({ description: descriptionSchema.default('') })
   .check(locationPairCheck);
 export type CreateChannelRequest = z.infer<typeof createChannelRequestSchema>;
 
+/** `PATCH /channels/:id`. An omitted field is kept; `null` clears it. */
+export const updateChannelRequestSchema = channelSettingsSchema.partial().check(locationPairCheck);
+export type UpdateChannelRequest = z.infer<typeof updateChannelRequestSchema>;
+
+/** `PATCH /channels/:id/follow`. */
+export const updateFollowRequestSchema = z.object({ isMuted: z.boolean() });
+
+/** `POST /channels/:id/read`. `sequence` is that of the newest post that the user has seen. */
+export const readChannelRequestSchema = z.object({ sequence: z.int32().min(0) });
+
+/** An item of `GET /channels/:id/followers`. */
+export const followerSchema = z.object({
+  channelId: idSchema,
+  userId: idSchema,
+  user: publicUserSchema,
+  createdAt: timestampSchema,
+});
+export type Follower = z.infer<typeof followerSchema>;
+
 export interface ChannelServerEvents {
-  /** The channel's settings, or the receiver's follow or mute setting, changed. */
+  /** The channel's settings or pinned post, or the receiver's follow or mute setting, changed. */
   'channel.updated': (event: { channelId: string }) => void;
+  /** Sent to all devices of a follower whose read cursor moved. */
+  'channel.read': (event: { channelId: string; lastReadSequence: number }) => void;
   /** The last event that the receiver gets for this channel. */
   'channel.closed': (event: { channelId: string; reason: ClosureReason }) => void;
 }

@@ -6,25 +6,55 @@ import { POST_MAX_LENGTH } from './limits';
 import { multilineTextSchema } from './text';
 import { publicUserSchema } from './users';
 
-export const postSchema = z.object({
+export const RECENT_COMMENTER_COUNT = 3;
+export const UNREAD_COMMENT_COUNT_LIMIT = 100;
+const POST_PREVIEW_LENGTH = 200;
+
+/** The part of a post that an edit changes. */
+const postContentSchema = z.object({
   id: idSchema,
   channelId: idSchema,
-  sequence: z.int(),
   text: z.string(),
   imageUrl: z.string().nullable(),
   image: uploadedImageSchema.nullable(),
-  discussionChatId: idSchema,
-  commentCount: z.int(),
-  recentCommenters: z.array(publicUserSchema),
-  createdAt: timestampSchema,
   editedAt: timestampSchema.nullable(),
+});
+export type PostContent = z.infer<typeof postContentSchema>;
+
+const discussionSummarySchema = z.object({
+  /** Comments that are not deleted, thread replies included. */
+  commentCount: z.int(),
+  /** Most recent first. */
+  recentCommenters: z.array(publicUserSchema),
+  /** Increases with each added or deleted comment, so that a late event is ignored. */
+  discussionVersion: z.int(),
+});
+export type DiscussionSummary = z.infer<typeof discussionSummarySchema>;
+
+/** A post as the requesting user sees it. */
+export const postSchema = postContentSchema.extend({
+  ...discussionSummarySchema.shape,
+  /** Increases by one for each post of the channel. */
+  sequence: z.int(),
+  discussionChatId: idSchema,
+  /** Null unless the user owns the channel or has commented on the post. */
+  unreadCommentCount: z.int().nullable(),
+  createdAt: timestampSchema,
 });
 export type Post = z.infer<typeof postSchema>;
 
+/** The start of a post's text on one line, as the channel list holds it. */
+export function getPostPreview(text: string): string {
+  return Array.from(text.replace(/\s+/g, ' ')).slice(0, POST_PREVIEW_LENGTH).join('');
+}
+
+const postTextSchema = multilineTextSchema.max(POST_MAX_LENGTH);
+
 export const createPostRequestSchema = z
   .object({
-    text: multilineTextSchema.max(POST_MAX_LENGTH),
+    text: postTextSchema,
     imageId: imageIdSchema.nullish(),
+    /** A request that repeats this id is answered with the first request's post. */
     clientPostId: idSchema.optional(),
   })
   .refine(({ text, imageId }) => text || imageId, {
@@ -32,6 +62,13 @@ export const createPostRequestSchema = z
     error: 'A post requires text or imageId',
   });
 export type CreatePostRequest = z.infer<typeof createPostRequestSchema>;
+
+/** `PATCH /posts/:id`. An omitted field is kept; `imageId: null` removes the image. */
+export const updatePostRequestSchema = z.object({
+  text: postTextSchema.optional(),
+  imageId: imageIdSchema.nullish(),
+});
+export type UpdatePostRequest = z.infer<typeof updatePostRequestSchema>;
 
 export const channelSubscriptionSchema = z.object({ channelId: idSchema });
 export type ChannelSubscription = z.infer<typeof channelSubscriptionSchema>;
@@ -43,4 +80,8 @@ export interface PostClientEvents {
 
 export interface PostServerEvents {
   'post.new': (post: Post) => void;
+  'post.updated': (content: PostContent) => void;
+  'post.deleted': (event: { channelId: string; postId: string }) => void;
+  /** Sent only to sockets that sent `channel.subscribe`. Blocked commenters are not filtered. */
+  'discussion.updated': (event: { channelId: string; postId: string } & DiscussionSummary) => void;
 }

@@ -1,7 +1,30 @@
-import type { AppContext } from '../../context';
+import type { Post } from '@samesky/contract';
 
-/** The message module calls this after a commit that added or deleted comments of `post`. */
+import type { AppContext } from '../../context';
+import { getChannelRooms, getChannelViewerRoom, getUserRoom } from '../../realtime/rooms';
+import type { SocketServer } from '../../realtime/socketServer';
+import { toDiscussionSummary } from './posts.responses';
+
+/** `post` is the owner's view of it. */
+export function announceNewPost(io: SocketServer, ownerId: string, post: Post): void {
+  const ownerRoom = getUserRoom(ownerId);
+  io.to(ownerRoom).emit('post.new', post);
+  io.to(getChannelRooms(post.channelId))
+    .except(ownerRoom)
+    .emit('post.new', { ...post, unreadCommentCount: null });
+}
+
+/**
+ * The message module calls this after a commit that added or deleted comments of `post`. Only
+ * sockets that have the channel open are told, so a comment does not fan out to every follower.
+ */
 export async function announceDiscussionChange(
-  _context: AppContext,
-  _post: { id: string; channelId: string },
-): Promise<void> {}
+  context: AppContext,
+  { id, channelId }: { id: string; channelId: string },
+): Promise<void> {
+  const post = await context.repositories.posts.findPostView(id, null);
+  if (!post) return;
+  context.io
+    .to(getChannelViewerRoom(channelId))
+    .emit('discussion.updated', { channelId, postId: id, ...toDiscussionSummary(post) });
+}
