@@ -17,7 +17,8 @@ CREATE TABLE chats (
   -- Messages that are not deleted, thread replies included.
   message_count integer NOT NULL DEFAULT 0 CHECK (message_count >= 0),
   messages_24h integer NOT NULL DEFAULT 0 CHECK (messages_24h >= 0),
-  last_activity_at timestamptz NOT NULL,
+  -- Page cursors hold milliseconds, so a column that orders a list must not be more precise.
+  last_activity_at timestamptz(3) NOT NULL,
   created_by uuid REFERENCES users ON DELETE SET NULL,
   created_at timestamptz NOT NULL,
   CHECK ((lat IS NULL) = (lng IS NULL)),
@@ -35,10 +36,12 @@ CREATE TABLE memberships (
   is_muted boolean NOT NULL DEFAULT false,
   last_read_sequence integer NOT NULL,
   last_read_at timestamptz NOT NULL,
-  joined_at timestamptz NOT NULL,
+  joined_at timestamptz(3) NOT NULL,
   PRIMARY KEY (chat_id, user_id)
 );
 CREATE INDEX memberships_user_index ON memberships (user_id);
+-- The alphabetical order of the roles is also their rank.
+CREATE INDEX memberships_rank_index ON memberships (chat_id, role, joined_at, user_id);
 
 CREATE TABLE chat_bans (
   chat_id uuid NOT NULL REFERENCES chats ON DELETE CASCADE,

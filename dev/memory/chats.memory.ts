@@ -1,9 +1,12 @@
+import { SPEAKER_MAX_COUNT } from '@samesky/contract';
+import { orderBy } from 'es-toolkit';
+
 import type {
   ChatRecord,
   ChatRepository,
   ChatView,
 } from '../../backend/src/modules/chats/chats.repository';
-import { findMembership } from './memberships.memory';
+import { findMembership, listRankedMembers } from './memberships.memory';
 import { copyRow, type MemoryTables } from './memoryTables';
 
 export function createChatView(tables: MemoryTables, chat: ChatRecord, userId: string): ChatView {
@@ -14,11 +17,17 @@ export function createChatView(tables: MemoryTables, chat: ChatRecord, userId: s
   const partnerMembership = tables.memberships.find(
     row => chat.kind !== 'group' && row.chatId === chat.id && row.userId !== userId,
   );
+  const speakers = listRankedMembers(tables, chat.id).filter(
+    member => chat.type === 'interview' && member.role !== 'subscriber',
+  );
   return {
     ...chat,
     lastReadSequence: (membership ?? discussionRead)?.lastReadSequence ?? chat.lastSequence,
     isMuted: membership?.isMuted ?? false,
     partner: copyRow(tables.users.find(user => user.id === partnerMembership?.userId)),
+    speakers: orderBy(speakers, ['role'], ['desc'])
+      .slice(0, SPEAKER_MAX_COUNT)
+      .map(speaker => speaker.user),
   };
 }
 
@@ -42,10 +51,18 @@ export function createMemoryChatRepository(tables: MemoryTables): ChatRepository
 
     lockChat: async chatId => copyRow(tables.chats.find(({ id }) => id === chatId)),
 
+    async updateSettings(chatId, settings) {
+      const chat = tables.chats.find(({ id }) => id === chatId);
+      if (chat) Object.assign(chat, settings);
+    },
+
     async deleteChats(chatIds) {
       tables.chats = tables.chats.filter(chat => !chatIds.includes(chat.id));
       tables.memberships = tables.memberships.filter(row => !chatIds.includes(row.chatId));
       tables.messages = tables.messages.filter(row => !chatIds.includes(row.chatId));
+      tables.dmRequests = tables.dmRequests.filter(
+        ({ chatId }) => !chatId || !chatIds.includes(chatId),
+      );
       tables.posts = tables.posts.filter(post => !chatIds.includes(post.discussionChatId));
     },
   };

@@ -9,6 +9,9 @@ import {
   removeUserFromRooms,
 } from '../../realtime/rooms';
 import type { SocketServer } from '../../realtime/socketServer';
+import type { ChatRecord } from './chats.repository';
+
+const MEMBER_COUNT_STEP = 100;
 
 // Call these after the commit of the change that they announce.
 
@@ -27,6 +30,27 @@ export function announceDeparture(
 ): void {
   removeUserFromRooms(io, userId, getChatRooms(chatId));
   io.to(getUserRoom(userId)).emit('chat.closed', { chatId, reason });
+}
+
+export function announceChatUpdate(io: SocketServer, chatId: string): void {
+  io.to(getChatRooms(chatId)).emit('chat.updated', { chatId });
+}
+
+/**
+ * Above `MEMBER_COUNT_STEP` members, only its multiples are announced: telling every member of
+ * every join would cost a number of frames that is quadratic in the size of the crowd.
+ */
+export function announceMemberCount(io: SocketServer, chatId: string, memberCount: number): void {
+  if (memberCount > MEMBER_COUNT_STEP && memberCount % MEMBER_COUNT_STEP !== 0) return;
+  io.to(getChatRooms(chatId)).emit('members.changed', { chatId, memberCount });
+}
+
+export function announceRoleChange(io: SocketServer, chat: ChatRecord, userId: string): void {
+  const { id: chatId, memberCount } = chat;
+  io.to(getChatMemberRoom(chatId)).emit('members.changed', { chatId, memberCount });
+  // Everyone who reads an interview sees its speakers.
+  if (chat.type === 'interview') announceChatUpdate(io, chatId);
+  else io.to(getUserRoom(userId)).emit('chat.updated', { chatId });
 }
 
 export function announceChatDeletion(io: SocketServer, chatId: string): void {

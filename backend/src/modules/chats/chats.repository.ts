@@ -1,4 +1,4 @@
-import type { ChatKind, ChatType, Privacy } from '@samesky/contract';
+import { SPEAKER_MAX_COUNT, type ChatKind, type ChatType, type Privacy } from '@samesky/contract';
 
 import type { Database } from '../../database/pool';
 import { PUBLIC_USER_JSON, type PublicUserRecord } from '../accounts/accounts.repository';
@@ -33,13 +33,17 @@ export interface ChatView extends ChatRecord {
   lastReadSequence: number;
   isMuted: boolean;
   partner: PublicUserRecord | null;
+  speakers: PublicUserRecord[];
 }
+
+export type ChatSettings = Omit<NewChat, 'id' | 'kind' | 'createdBy' | 'createdAt'>;
 
 export interface ChatRepository {
   insertChat(chat: NewChat): Promise<void>;
   findChatView(chatId: string, userId: string): Promise<ChatView | null>;
   /** Locks the row until the transaction ends, which serializes changes to the chat's members. */
   lockChat(chatId: string): Promise<ChatRecord | null>;
+  updateSettings(chatId: string, settings: ChatSettings): Promise<void>;
   /** Also deletes the chats' memberships and messages, and the post of a discussion. */
   deleteChats(chatIds: string[]): Promise<void>;
 }
@@ -64,7 +68,15 @@ export const CHAT_VIEW_COLUMNS = `
     SELECT ${PUBLIC_USER_JSON}
     FROM memberships AS other JOIN users ON users.id = other.user_id
     WHERE chats.kind IN ('dm', 'selfie') AND other.chat_id = chats.id AND other.user_id <> $1
-  ) AS partner`;
+  ) AS partner,
+  to_json(ARRAY(
+    SELECT (SELECT ${PUBLIC_USER_JSON} FROM users WHERE users.id = speaker.user_id)
+    FROM memberships AS speaker
+    WHERE chats.type = 'interview' AND speaker.chat_id = chats.id
+      AND speaker.role IN ('admin', 'publisher')
+    ORDER BY speaker.role DESC, speaker.joined_at, speaker.user_id
+    LIMIT ${SPEAKER_MAX_COUNT}
+  )) AS speakers`;
 
 export function createChatRepository(database: Database): ChatRepository {
   return {
@@ -106,6 +118,16 @@ export function createChatRepository(database: Database): ChatRepository {
         [chatId],
       );
       return rows[0] ?? null;
+    },
+
+    async updateSettings(chatId, { type, name, topicLabels, privacy, inviteToken, lat, lng }) {
+      await database.query(
+        `UPDATE chats
+         SET type = $2, name = $3, topic_labels = $4, privacy = $5, invite_token = $6, lat = $7,
+           lng = $8
+         WHERE id = $1`,
+        [chatId, type, name, topicLabels, privacy, inviteToken, lat, lng],
+      );
     },
 
     async deleteChats(chatIds) {

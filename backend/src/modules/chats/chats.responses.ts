@@ -1,7 +1,8 @@
-import type { Chat, ChatSummary } from '@samesky/contract';
+import type { Chat, ChatListItem, ChatSummary } from '@samesky/contract';
 
 import { toPublicUser } from '../accounts/accounts.responses';
 import type { ChatAccess } from './chatAccess.repository';
+import type { ChatListRecord } from './chatList.repository';
 import type { ChatRecord, ChatView } from './chats.repository';
 
 export function toChatSummary({
@@ -14,7 +15,10 @@ export function toChatSummary({
   return { id, name, type, topicLabels, memberCount };
 }
 
-export function toChat(chat: ChatView, { role, post }: Pick<ChatAccess, 'role' | 'post'>): Chat {
+export function toChat(
+  chat: ChatView,
+  { role, isBlocked, post }: Pick<ChatAccess, 'role' | 'isBlocked' | 'post'>,
+): Chat {
   return {
     ...toChatSummary(chat),
     name: chat.partner?.username ?? chat.name,
@@ -30,6 +34,26 @@ export function toChat(chat: ChatView, { role, post }: Pick<ChatAccess, 'role' |
     lastReadSequence: chat.lastReadSequence,
     isMuted: chat.isMuted,
     partner: chat.partner && toPublicUser(chat.partner),
+    isBlocked,
+    speakers: chat.speakers.map(toPublicUser),
     post,
+  };
+}
+
+export function toChatListItem(chat: ChatListRecord): ChatListItem {
+  const { role, isBlocked, lastMessage } = chat;
+  return {
+    ...toChat(chat, { role, isBlocked, post: null }),
+    joinedAt: chat.joinedAt.toISOString(),
+    lastSequence: chat.lastSequence,
+    unreadCount: chat.unreadCount,
+    lastMessage: lastMessage && {
+      id: lastMessage.id,
+      sequence: lastMessage.sequence,
+      sender: toPublicUser(lastMessage.sender),
+      text: lastMessage.text,
+      hasImage: lastMessage.hasImage,
+      createdAt: new Date(lastMessage.createdAt).toISOString(),
+    },
   };
 }

@@ -18,15 +18,21 @@ export async function getChat(context: AppContext, userId: string, chatId: strin
   return toChat(chat, access);
 }
 
+/** Only the text of a public chat reaches people who did not ask for it. */
+export function assertAcceptableChatText(
+  chat: Pick<Chat, 'name' | 'topicLabels' | 'privacy'>,
+): void {
+  if (chat.privacy === 'private') return;
+  assertNotAbusive('name', chat.name);
+  chat.topicLabels.forEach(label => assertNotAbusive('topicLabels', label));
+}
+
 export async function createGroupChat(
   context: AppContext,
   userId: string,
   request: CreateChatRequest,
 ): Promise<Chat> {
-  if (request.privacy === 'public') {
-    assertNotAbusive('name', request.name);
-    request.topicLabels.forEach(label => assertNotAbusive('topicLabels', label));
-  }
+  assertAcceptableChatText(request);
 
   const chatId = randomUUID();
   const createdAt = context.clock.now();

@@ -1,6 +1,7 @@
 import type { Role } from '@samesky/contract';
 
 import type { Database } from '../../database/pool';
+import { PUBLIC_USER_JSON, type PublicUserRecord } from '../accounts/accounts.repository';
 
 export interface NewMembership {
   chatId: string;
@@ -15,9 +16,46 @@ export interface MembershipRecord extends NewMembership {
   lastReadAt: Date;
 }
 
+export interface MemberRecord extends NewMembership {
+  user: PublicUserRecord;
+}
+
+interface MemberFilter {
+  /** A lowercase substring of the username. */
+  query?: string;
+  position?: Omit<NewMembership, 'chatId'> | null;
+  limit: number;
+}
+
 export interface MembershipRepository {
   /** Counts the member and marks the existing history as read. Ignores an existing member. */
   insertMembership(membership: NewMembership): Promise<void>;
+  /** Also decrements the chat's member count. */
+  deleteMembership(chatId: string, userId: string): Promise<void>;
+  findMember(chatId: string, userId: string): Promise<MemberRecord | null>;
+  /** Admins, then publishers, then subscribers; within a role, in the order of joining. */
+  listMembers(chatId: string, filter: MemberFilter): Promise<MemberRecord[]>;
+  hasOtherAdmin(chatId: string, userId: string): Promise<boolean>;
+  setRole(chatId: string, userId: string, role: Role): Promise<void>;
+  setNonAdminRoles(chatId: string, role: Role): Promise<void>;
+  setMuted(chatId: string, userId: string, isMuted: boolean): Promise<void>;
+  insertBan(chatId: string, userId: string): Promise<void>;
+  deleteBan(chatId: string, userId: string): Promise<void>;
+  /** Ordered by username. */
+  listBannedUsers(
+    chatId: string,
+    afterUsername: string | null,
+    limit: number,
+  ): Promise<PublicUserRecord[]>;
+}
+
+const SELECT_MEMBERS = `
+  SELECT chat_id AS "chatId", user_id AS "userId", role, joined_at AS "joinedAt",
+    ${PUBLIC_USER_JSON} AS "user"
+  FROM memberships JOIN users ON users.id = memberships.user_id`;
+
+function toSubstringPattern(text: string): string {
+  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 }
 
 export function createMembershipRepository(database: Database): MembershipRepository {
@@ -35,6 +73,102 @@ export function createMembershipRepository(database: Database): MembershipReposi
          WHERE id = (SELECT chat_id FROM inserted)`,
         [chatId, userId, role, joinedAt],
       );
+    },
+
+    async deleteMembership(chatId, userId) {
+      await database.query(
+        `WITH deleted AS (
+           DELETE FROM memberships WHERE (chat_id, user_id) = ($1, $2) RETURNING chat_id
+         )
+         UPDATE chats SET member_count = member_count - 1
+         WHERE id = (SELECT chat_id FROM deleted)`,
+        [chatId, userId],
+      );
+    },
+
+    async findMember(chatId, userId) {
+      const { rows } = await database.query<MemberRecord>(
+        `${SELECT_MEMBERS} WHERE (chat_id, user_id) = ($1, $2)`,
+        [chatId, userId],
+      );
+      return rows[0] ?? null;
+    },
+
+    async listMembers(chatId, { query, position, limit }) {
+      const { rows } = await database.query<MemberRecord>(
+        `${SELECT_MEMBERS}
+         WHERE chat_id = $1
+           AND ($2::text IS NULL OR users.username LIKE $2)
+           AND ($3::text IS NULL OR (role, joined_at, user_id) > ($3, $4::timestamptz, $5::uuid))
+         ORDER BY role, joined_at, user_id
+         LIMIT $6`,
+        [
+          chatId,
+          query ? toSubstringPattern(query) : null,
+          position?.role,
+          position?.joinedAt,
+          position?.userId,
+          limit,
+        ],
+      );
+      return rows;
+    },
+
+    async hasOtherAdmin(chatId, userId) {
+      const { rows } = await database.query(
+        `SELECT FROM memberships WHERE chat_id = $1 AND role = 'admin' AND user_id <> $2
+         ORDER BY joined_at LIMIT 1`,
+        [chatId, userId],
+      );
+      return rows.length > 0;
+    },
+
+    async setRole(chatId, userId, role) {
+      await database.query('UPDATE memberships SET role = $3 WHERE (chat_id, user_id) = ($1, $2)', [
+        chatId,
+        userId,
+        role,
+      ]);
+    },
+
+    async setNonAdminRoles(chatId, role) {
+      await database.query(
+        "UPDATE memberships SET role = $2 WHERE chat_id = $1 AND role NOT IN ('admin', $2)",
+        [chatId, role],
+      );
+    },
+
+    async setMuted(chatId, userId, isMuted) {
+      await database.query(
+        'UPDATE memberships SET is_muted = $3 WHERE (chat_id, user_id) = ($1, $2)',
+        [chatId, userId, isMuted],
+      );
+    },
+
+    async insertBan(chatId, userId) {
+      await database.query(
+        'INSERT INTO chat_bans (chat_id, user_id) VALUES ($1, $2) ON CONFLICT DO NOTHING',
+        [chatId, userId],
+      );
+    },
+
+    async deleteBan(chatId, userId) {
+      await database.query('DELETE FROM chat_bans WHERE (chat_id, user_id) = ($1, $2)', [
+        chatId,
+        userId,
+      ]);
+    },
+
+    async listBannedUsers(chatId, afterUsername, limit) {
+      const { rows } = await database.query<PublicUserRecord>(
+        `SELECT users.id, users.username, users.avatar_image_id AS "avatarImageId"
+         FROM chat_bans JOIN users ON users.id = chat_bans.user_id
+         WHERE chat_id = $1 AND ($2::text IS NULL OR users.username > $2)
+         ORDER BY users.username
+         LIMIT $3`,
+        [chatId, afterUsername, limit],
+      );
+      return rows;
     },
   };
 }

@@ -1,9 +1,19 @@
-import { idParamsSchema, joinRequestSchema } from '@samesky/contract';
+import {
+  changeRoleRequestSchema,
+  idParamsSchema,
+  joinRequestSchema,
+  memberParamsSchema,
+  memberQuerySchema,
+  pageQuerySchema,
+  removalQuerySchema,
+} from '@samesky/contract';
 import { Router } from 'express';
 
 import type { AppContext } from '../../context';
 import { getUserId } from '../../http/authentication';
-import { joinChat } from './memberships.service';
+import { liftBan, listBannedUsers } from './bans.service';
+import { leaveChat, removeMember } from './departure.service';
+import { changeRole, joinChat, listMembers } from './memberships.service';
 
 export function createMembershipRouter(context: AppContext): Router {
   const router = Router();
@@ -12,6 +22,39 @@ export function createMembershipRouter(context: AppContext): Router {
     const { id } = idParamsSchema.parse(request.params);
     const body = joinRequestSchema.parse(request.body);
     response.json(await joinChat(context, getUserId(request), id, body));
+  });
+
+  router.get('/chats/:id/members', async (request, response) => {
+    const { id } = idParamsSchema.parse(request.params);
+    const query = memberQuerySchema.parse(request.query);
+    response.json(await listMembers(context, getUserId(request), id, query));
+  });
+
+  router.patch('/chats/:id/members/:userId', async (request, response) => {
+    const { id: chatId, userId } = memberParamsSchema.parse(request.params);
+    const { role } = changeRoleRequestSchema.parse(request.body);
+    response.json(await changeRole(context, getUserId(request), { chatId, userId }, role));
+  });
+
+  router.delete('/chats/:id/members/:userId', async (request, response) => {
+    const requesterId = getUserId(request);
+    const { id: chatId, userId } = memberParamsSchema.parse(request.params);
+    const query = removalQuerySchema.parse(request.query);
+    if (userId === requesterId) await leaveChat(context, userId, chatId);
+    else await removeMember(context, requesterId, { chatId, userId }, query);
+    response.status(204).end();
+  });
+
+  router.get('/chats/:id/bans', async (request, response) => {
+    const { id } = idParamsSchema.parse(request.params);
+    const query = pageQuerySchema.parse(request.query);
+    response.json(await listBannedUsers(context, getUserId(request), id, query));
+  });
+
+  router.delete('/chats/:id/bans/:userId', async (request, response) => {
+    const { id: chatId, userId } = memberParamsSchema.parse(request.params);
+    await liftBan(context, getUserId(request), { chatId, userId });
+    response.status(204).end();
   });
 
   return router;
