@@ -1,0 +1,58 @@
+-- Up Migration
+
+-- Splits text into folded words. Sentence punctuation only separates words. Any other symbol, such
+-- as "%", "_" or an emoji, is a word, and so is each character of the scripts that have no spaces
+-- (Thai, Chinese and Japanese).
+CREATE FUNCTION split_words(input text) RETURNS text[]
+LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
+RETURN array_remove(
+  regexp_split_to_array(
+    regexp_replace(fold_text(input), '[^[:alnum:] ]|[\u0E00-\u0E7F\u2E80-\u9FFF]', ' \& ', 'g'),
+    '[\s.,:;!?''"()#/\uFE0F-]+'
+  ),
+  ''
+);
+
+-- The word with and without a plural "s", and each result of deleting one character from those.
+-- Words that differ by one inserted, deleted, replaced or transposed character share a key.
+CREATE FUNCTION list_typo_keys(word text) RETURNS text[]
+LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
+RETURN ARRAY(
+  SELECT overlay(form PLACING '' FROM deleted_index FOR 1)
+  FROM unnest(ARRAY[word, rtrim(word, 's')]) AS form,
+    generate_series(1, char_length(form) + 1) AS deleted_index
+);
+
+-- The vocabulary of public names and labels, from which a mistyped word is corrected.
+CREATE TABLE search_words (word text PRIMARY KEY);
+CREATE INDEX search_words_typo_index ON search_words USING gin (list_typo_keys(word))
+  WITH (fastupdate = off);
+CREATE INDEX search_words_infix_index ON search_words USING gin (word gin_trgm_ops)
+  WITH (fastupdate = off);
+
+-- The 20 most similar words that contain typed_word or are one typo away from it. A word of four
+-- or more characters is alphanumeric, so it holds no LIKE wildcard.
+CREATE FUNCTION list_corrections(typed_word text) RETURNS SETOF text
+LANGUAGE sql STABLE STRICT ROWS 5
+BEGIN ATOMIC
+  SELECT word FROM search_words
+  WHERE char_length(typed_word) >= 4
+    AND (list_typo_keys(word) && list_typo_keys(typed_word) OR word LIKE '%' || typed_word || '%')
+  ORDER BY similarity(word, typed_word) DESC, word
+  LIMIT 20;
+END;
+
+-- Requires each word of input, or one of its corrections, as a prefix. Null if input has no words.
+CREATE FUNCTION build_search_query(input text, allows_typos boolean) RETURNS tsquery
+LANGUAGE sql STABLE STRICT
+RETURN (
+  SELECT string_agg('(' || alternatives || ')', ' & ')::tsquery
+  FROM unnest(split_words(input)) AS typed_word,
+    LATERAL (
+      -- The text form of a tsvector quotes a word as tsquery expects.
+      SELECT string_agg(array_to_tsvector(ARRAY[word])::text || ':*', ' | ') AS alternatives
+      FROM (
+        SELECT typed_word UNION SELECT list_corrections(typed_word) WHERE allows_typos
+      ) AS spellings (word)
+    ) AS term
+);
