@@ -37,3 +37,8 @@ export function reportError(logger: Logger, error: unknown): AppError {
 export function toErrorBody({ code, message, details }: AppError): ErrorBody {
   return { code, message, details };
 }
+
+/** True for SQLSTATE classes 22, 23 and 40, in which a row is at fault and the server is not. */
+export function isRowError(error: unknown): boolean {
+  return error instanceof DatabaseError && /^(22|23|40)/.test(error.code ?? '');
+}

@@ -18,7 +18,9 @@ import { createMemoryInviteRepository } from './invites.memory';
 import { createMemoryJobRepository } from './jobs.memory';
 import { createMemoryMembershipRepository } from './memberships.memory';
 import { createMemoryTables } from './memoryTables';
+import { createMemoryMessageDeletionRepository } from './messageDeletion.memory';
 import { createMemoryMessageRepository } from './messages.memory';
+import { createMemoryMessageSendingRepository } from './messageSending.memory';
 import { createMemoryNotificationRepository } from './notifications.memory';
 import { createMemoryPostRepository } from './posts.memory';
 import { createMemoryProfileRepository } from './profiles.memory';
@@ -50,7 +52,9 @@ export function createMemoryRepositories(): Repositories {
     invites: createMemoryInviteRepository(tables),
     jobs: createMemoryJobRepository(),
     memberships: createMemoryMembershipRepository(tables),
+    messageDeletion: createMemoryMessageDeletionRepository(tables),
     messages: createMemoryMessageRepository(tables),
+    messageSending: createMemoryMessageSendingRepository(tables),
     notifications: createMemoryNotificationRepository(tables),
     posts: createMemoryPostRepository(tables),
     profiles: createMemoryProfileRepository(tables),

@@ -6,7 +6,12 @@ import type { Logger } from '../logger';
 export type Database = Pick<Pool, 'query'>;
 
 export function createPool(databaseUrl: string, logger: Logger): Pool {
-  const pool = new Pool({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 10_000,
+    // Cost estimates on large tables trigger JIT compilation that takes longer than the query.
+    options: '-c jit=off',
+  });
   const logConnectionError = (error: Error): void =>
     logger.warn({ error }, 'PostgreSQL connection failed');
   // An `error` event without a listener ends the process. The pool's covers only idle connections.

@@ -53,9 +53,17 @@ import {
   type MembershipRepository,
 } from '../modules/memberships/memberships.repository';
 import {
+  createMessageDeletionRepository,
+  type MessageDeletionRepository,
+} from '../modules/messages/messageDeletion.repository';
+import {
   createMessageRepository,
   type MessageRepository,
 } from '../modules/messages/messages.repository';
+import {
+  createMessageSendingRepository,
+  type MessageSendingRepository,
+} from '../modules/messages/messageSending.repository';
 import {
   createReportRepository,
   type ReportRepository,
@@ -105,7 +113,9 @@ export interface Repositories {
   invites: InviteRepository;
   jobs: JobRepository;
   memberships: MembershipRepository;
+  messageDeletion: MessageDeletionRepository;
   messages: MessageRepository;
+  messageSending: MessageSendingRepository;
   notifications: NotificationRepository;
   posts: PostRepository;
   profiles: ProfileRepository;
@@ -146,7 +156,9 @@ function createRepositories(
     invites: createInviteRepository(database),
     jobs: createJobRepository(database),
     memberships: createMembershipRepository(database),
+    messageDeletion: createMessageDeletionRepository(database),
     messages: createMessageRepository(database),
+    messageSending: createMessageSendingRepository(database),
     notifications: createNotificationRepository(database),
     posts: createPostRepository(database),
     profiles: createProfileRepository(database),

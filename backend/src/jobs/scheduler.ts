@@ -18,7 +18,14 @@ export async function runJobIfDue(context: AppContext, job: Job): Promise<void> 
 /** Runs each job now and then once per interval. Returns the function that stops the timers. */
 export function scheduleJobs(context: AppContext, jobs: Job[]): () => void {
   const timers = jobs.map(job => {
-    const startJob = (): void => context.tasks.startTask(job.name, () => runJobIfDue(context, job));
+    let isRunning = false;
+    function startJob(): void {
+      if (isRunning) return;
+      isRunning = true;
+      context.tasks.startTask(job.name, () =>
+        runJobIfDue(context, job).finally(() => (isRunning = false)),
+      );
+    }
     startJob();
     return setInterval(startJob, job.intervalSeconds * 1000);
   });

@@ -1,5 +1,7 @@
 import type { SocketServer } from './socketServer';
 
+const CHAT_VIEWER_PREFIX = 'chat-viewers:';
+
 /** All devices of a user. */
 export function getUserRoom(userId: string): string {
   return `user:${userId}`;
@@ -16,7 +18,13 @@ export function getChatMemberRoom(chatId: string): string {
 
 /** Sockets that sent `chat.subscribe`: readers of a post discussion or of a public chat. */
 export function getChatViewerRoom(chatId: string): string {
-  return `chat-viewers:${chatId}`;
+  return CHAT_VIEWER_PREFIX + chatId;
+}
+
+export function listViewedChatIds(rooms: Set<string>): string[] {
+  return [...rooms]
+    .filter(room => room.startsWith(CHAT_VIEWER_PREFIX))
+    .map(room => room.slice(CHAT_VIEWER_PREFIX.length));
 }
 
 /** Everyone who receives a chat's events. A socket in both rooms receives an event once. */

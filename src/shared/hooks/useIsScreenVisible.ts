@@ -3,12 +3,13 @@ import { useSyncExternalStore } from 'react';
 
 import { useAdapters } from '../../platform/AdaptersContext';
 
+export function useIsInForeground(): boolean {
+  const { lifecycle } = useAdapters();
+  return useSyncExternalStore(lifecycle.subscribeToForeground, lifecycle.isInForeground);
+}
+
 /** True while the screen has focus and the app is in the foreground. */
 export function useIsScreenVisible(): boolean {
-  const { lifecycle } = useAdapters();
-  const isInForeground = useSyncExternalStore(
-    lifecycle.subscribeToForeground,
-    lifecycle.isInForeground,
-  );
+  const isInForeground = useIsInForeground();
   return useIsFocused() && isInForeground;
 }

@@ -1,16 +1,24 @@
 import { AppError } from '../../appError';
 import type { Repositories } from '../../database/repositories';
-import type { ChatAccess } from './chatAccess.repository';
+import type { ChatAccess, ChatUserPair } from './chatAccess.repository';
+
+export function formatPairKey({ chatId, userId }: ChatUserPair): string {
+  return `${chatId} ${userId}`;
+}
+
+export function canReadChat({ role, isPublic, isBanned }: ChatAccess): boolean {
+  return role !== null || (isPublic && !isBanned);
+}
 
 /** A private chat is indistinguishable from a missing one for anyone outside it. */
 export function assertReadable(
   access: ChatAccess | undefined,
   chatId: string,
 ): asserts access is ChatAccess {
-  if (!access || (access.role === null && !access.isPublic)) {
-    throw new AppError('CHAT_NOT_FOUND', `Chat ${chatId} does not exist`);
-  }
-  if (access.isBanned) throw new AppError('BANNED', `The user is banned from chat ${chatId}`);
+  if (access && canReadChat(access)) return;
+  throw access?.isPublic
+    ? new AppError('BANNED', `The user is banned from chat ${chatId}`)
+    : new AppError('CHAT_NOT_FOUND', `Chat ${chatId} does not exist`);
 }
 
 /** Throws unless the user may read the chat. Pass the result to `getChatPermissions`. */

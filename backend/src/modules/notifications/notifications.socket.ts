@@ -1,3 +1,15 @@
-import type { AppContext } from '../../context';
+import { notificationReceiptSchema } from '@samesky/contract';
 
-export function registerNotificationEvents(_context: AppContext): void {}
+import type { AppContext } from '../../context';
+import { handleEvent } from '../../realtime/handleEvent';
+
+export function registerNotificationEvents(context: AppContext): void {
+  context.io.on('connection', socket => {
+    handleEvent(context, socket, 'notification.received', notificationReceiptSchema, receipt =>
+      context.repositories.notifications.deleteNotification(
+        socket.data.sessionId,
+        receipt.notificationId,
+      ),
+    );
+  });
+}

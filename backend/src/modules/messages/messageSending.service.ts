@@ -1,0 +1,68 @@
+import { uniqBy } from 'es-toolkit';
+
+import { AppError } from '../../appError';
+import type { AppContext } from '../../context';
+import { announceMessages, type StoredMessage } from './messages.events';
+import type { NewMessage } from './messages.repository';
+import {
+  authorizeMessage,
+  formatMessageKey,
+  loadSendRecords,
+  type AuthorizedMessage,
+} from './sendAuthorization.service';
+
+export type { NewMessage };
+
+/** The id of the stored message, or the refusal. */
+export type SendOutcome = string | AppError;
+
+async function storeMessages(
+  context: AppContext,
+  messages: AuthorizedMessage[],
+): Promise<StoredMessage[]> {
+  if (messages.length === 0) return [];
+  const createdAt = context.clock.now();
+  const insertions = await context.repositories.messageSending.insertMessages(messages, createdAt);
+  const insertionsById = new Map(insertions.map(insertion => [insertion.id, insertion]));
+  return messages.flatMap(message => {
+    const insertion = insertionsById.get(message.id);
+    return insertion ? { ...message, ...insertion, createdAt } : [];
+  });
+}
+
+/**
+ * Stores the permitted messages in one commit, then broadcasts them. Returns one outcome per
+ * message. A repeat gets the original id and is not broadcast again.
+ */
+export async function sendMessages(
+  context: AppContext,
+  messages: NewMessage[],
+): Promise<SendOutcome[]> {
+  const records = await loadSendRecords(context, messages);
+  const outcomes = new Map<string, SendOutcome>();
+  const authorizedMessages: AuthorizedMessage[] = [];
+
+  for (const message of uniqBy(messages, formatMessageKey)) {
+    const storedId = records.findStoredId(message);
+    if (storedId) {
+      outcomes.set(formatMessageKey(message), storedId);
+      continue;
+    }
+    try {
+      authorizedMessages.push(await authorizeMessage(context, records, message));
+    } catch (error) {
+      if (!(error instanceof AppError)) throw error;
+      outcomes.set(formatMessageKey(message), error);
+    }
+  }
+
+  const storedMessages = await storeMessages(context, authorizedMessages);
+  for (const message of storedMessages) outcomes.set(formatMessageKey(message), message.id);
+  announceMessages(context, storedMessages);
+
+  return messages.map(
+    message =>
+      outcomes.get(formatMessageKey(message)) ??
+      new AppError('CHAT_NOT_FOUND', `Chat ${message.chatId} was deleted during the send`),
+  );
+}

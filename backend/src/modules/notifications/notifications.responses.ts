@@ -1,0 +1,25 @@
+import { NOTIFICATION_PREVIEW_LENGTH, type Notification } from '@samesky/contract';
+
+import type { NewNotification } from './notifications.repository';
+
+export function toPreview(text: string | null): string | null {
+  return text && Array.from(text).slice(0, NOTIFICATION_PREVIEW_LENGTH).join('');
+}
+
+export function toNotification({
+  id,
+  type,
+  sourceName,
+  path,
+  preview,
+  createdAt,
+}: NewNotification): Notification {
+  return {
+    id,
+    type,
+    sourceName,
+    path,
+    preview: preview ?? null,
+    createdAt: createdAt.toISOString(),
+  };
+}

@@ -1,0 +1,47 @@
+import type { Notification } from '@samesky/contract';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useAdapters } from '../../../platform/AdaptersContext';
+import { useSocketEvent } from '../../../shared/api/useSocketEvent';
+import { useAccountServices } from '../../../shared/session/AccountContext';
+import {
+  fetchPendingNotifications,
+  registerPushToken,
+  toLocalNotification,
+} from '../services/notificationService';
+import { useVisiblePath } from './useVisiblePath';
+
+/** Displays notifications while the app runs, except those for the visible screen. */
+export function useNotificationDelivery(): void {
+  const { crashReports, device, notifications } = useAdapters();
+  const services = useAccountServices();
+  const visiblePath = useVisiblePath();
+
+  function displayNotification(notification: Notification): void {
+    if (notification.path === visiblePath) return;
+    notifications
+      .showNotification(toLocalNotification(notification))
+      .catch(crashReports.reportError);
+  }
+
+  // A failure needs no message: the next connection tries again.
+  const catchUp = useMutation({
+    async mutationFn() {
+      await registerPushToken(services, device);
+      return fetchPendingNotifications(services.http);
+    },
+    meta: { showsOwnError: true },
+  });
+
+  useSocketEvent('connect', () => {
+    catchUp.mutate(undefined, { onSuccess: pending => pending.forEach(displayNotification) });
+  });
+  useSocketEvent('notification.new', notification => {
+    services.socket.emit('notification.received', { notificationId: notification.id });
+    displayNotification(notification);
+  });
+  useEffect(() => {
+    if (visiblePath) notifications.dismissNotification(visiblePath).catch(crashReports.reportError);
+  }, [crashReports, notifications, visiblePath]);
+}
