@@ -1,0 +1,87 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { NextPageStatus } from '../../../shared/components/PagedList';
+import { useCurrentUser } from '../../../shared/session/useSession';
+import { useFollowLatest } from '../hooks/useFollowLatest';
+import type { HistoryQuery } from '../hooks/useHistory';
+import { useOlderMessages } from '../hooks/useOlderMessages';
+import type { UnreadDivider } from '../hooks/useUnreadDivider';
+import { getRowKey, getRowLayout } from '../layout/rows';
+import { isStoredMessage, type ListedMessage } from '../store/outboxEntry';
+import { JumpToLatestButton } from './JumpToLatestButton';
+import { MessageRow } from './MessageRow';
+
+/** FlashList first renders from the opening row, so this must cover the viewport above that row. */
+const DRAW_DISTANCE = 800;
+/** Leaves the end of the last read message visible above the divider. */
+const DIVIDER_SCROLL_PARAMS = { viewOffset: -48 };
+
+export interface MessageListHandle {
+  scrollToLatest(): void;
+}
+
+interface MessageListProps extends UnreadDivider {
+  ref: Ref<MessageListHandle>;
+  history: HistoryQuery;
+  /** The history and the outbox, oldest first. Not empty. */
+  messages: ListedMessage[];
+  /** Where messages lie while they do not fill the list. */
+  alignment: 'top' | 'bottom';
+}
+
+export function MessageList({
+  ref,
+  history,
+  messages,
+  alignment,
+  firstUnreadId,
+  opensAtDivider,
+}: MessageListProps): ReactElement {
+  const currentUserId = useCurrentUser().id;
+  const listRef = useRef<FlashListRef<ListedMessage>>(null);
+  const { isFollowing, scrollToLatest, listProps } = useFollowLatest(listRef, !opensAtDivider);
+  const loadOlderMessages = useOlderMessages(history);
+  const [initialIndex] = useState(() =>
+    opensAtDivider
+      ? messages.findIndex(message => isStoredMessage(message) && message.id === firstUnreadId)
+      : messages.length - 1,
+  );
+  useImperativeHandle(ref, () => ({ scrollToLatest }));
+
+  const layoutOptions = { currentUserId, firstUnreadId, hasOlderMessages: history.hasNextPage };
+
+  function renderRow({ item, index }: ListRenderItemInfo<ListedMessage>): ReactElement {
+    const neighbours = { previous: messages[index - 1], next: messages[index + 1] };
+    return <MessageRow message={item} {...getRowLayout(item, neighbours, layoutOptions)} />;
+  }
+
+  return (
+    <View className="flex-1">
+      <FlashList
+        {...listProps}
+        ref={listRef}
+        testID="messageList"
+        data={messages}
+        renderItem={renderRow}
+        keyExtractor={message => getRowKey(message, currentUserId)}
+        getItemType={message => (message.image ? 'image' : 'text')}
+        drawDistance={DRAW_DISTANCE}
+        initialScrollIndex={initialIndex}
+        initialScrollIndexParams={opensAtDivider ? DIVIDER_SCROLL_PARAMS : undefined}
+        maintainVisibleContentPosition={{ startRenderingFromBottom: alignment === 'bottom' }}
+        onStartReached={loadOlderMessages}
+        onStartReachedThreshold={1}
+        onScrollBeginDrag={Keyboard.dismiss}
+        keyboardShouldPersistTaps="handled"
+      />
+      <View className="absolute top-2 min-w-[52px] self-center rounded-full bg-raised">
+        <NextPageStatus query={history} />
+      </View>
+      {!isFollowing && (
+        <JumpToLatestButton messages={history.data ?? []} onPress={scrollToLatest} />
+      )}
+    </View>
+  );
+}

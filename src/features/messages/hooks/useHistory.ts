@@ -1,0 +1,50 @@
+import type { Chat, Message } from '@samesky/contract';
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { isTransientError } from '../../../shared/api/apiError';
+import { cursorPagination } from '../../../shared/api/pagination';
+import { useHttp } from '../../../shared/session/AccountContext';
+import { fetchMessagePage } from '../services/messageService';
+import { HISTORY_PAGE_SIZE, listVisibleMessages } from '../store/history';
+import { messageKeys } from '../store/messageKeys';
+import { useMessaging } from './useMessaging';
+
+const CATCH_UP_RETRY_MS = 5000;
+
+export type HistoryQuery = UseInfiniteQueryResult<Message[]>;
+
+/** The live messages of a chat, or of the thread under `parentId`, oldest first. */
+export function useHistory(
+  { id: chatId, kind, role }: Pick<Chat, 'id' | 'kind' | 'role'>,
+  parentId: string | null,
+): HistoryQuery {
+  const http = useHttp();
+  const { cache, subscriptions } = useMessaging();
+
+  // Members receive a chat's events unasked. A discussion has no members.
+  useEffect(() => {
+    if (role === null || kind === 'postDiscussion') return subscriptions.subscribeToChat(chatId);
+  }, [chatId, kind, role, subscriptions]);
+
+  useEffect(
+    () => () => cache.dropOlderPages(messageKeys.history(chatId, parentId)),
+    [cache, chatId, parentId],
+  );
+
+  return useInfiniteQuery({
+    ...cursorPagination,
+    queryKey: messageKeys.history(chatId, parentId),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      fetchMessagePage(http, chatId, { parentId, cursor, limit: HISTORY_PAGE_SIZE }, signal),
+    select: listVisibleMessages,
+    // Structural sharing compares by index, so one insertion would copy every later message.
+    structuralSharing: false,
+    refetchOnMount: 'always',
+    refetchOnWindowFocus: false,
+    refetchInterval: ({ state }) =>
+      state.data && isTransientError(state.error) ? CATCH_UP_RETRY_MS : false,
+    // A selfie room must leave nothing on the device.
+    meta: { offlineCache: kind === 'selfie' ? undefined : 'recent' },
+  });
+}

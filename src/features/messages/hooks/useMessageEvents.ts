@@ -1,0 +1,48 @@
+import { useSocketEvent } from '../../../shared/api/useSocketEvent';
+import { useAccountServices } from '../../../shared/session/AccountContext';
+import { useCurrentUser } from '../../../shared/session/useSession';
+import { deleteChatDrafts } from '../store/draftStorage';
+import { messageKeys } from '../store/messageKeys';
+import { applyReactionEvent, applyThreadCount } from '../store/messageUpdates';
+import type { Messaging } from './useMessaging';
+
+export function useMessageEvents({ cache, outbox, subscriptions }: Messaging): void {
+  const { accountStorage } = useAccountServices();
+  const userId = useCurrentUser().id;
+  const { removeEntry } = outbox.getState();
+
+  // The connection's owner refetches every open query after this, which is the catch-up.
+  useSocketEvent('connect', () => {
+    cache.dropOlderPages(messageKeys.allHistories());
+    subscriptions.renewSubscriptions();
+  });
+
+  useSocketEvent('message.new', ({ chatId, messages }) => {
+    cache.addMessages(chatId, messages);
+    for (const { senderId, clientMessageId } of messages) {
+      if (senderId === userId) void removeEntry(clientMessageId);
+    }
+  });
+  useSocketEvent('message.deleted', event =>
+    cache.markMessageDeleted(event.chatId, event.messageId),
+  );
+  useSocketEvent('thread.count', event =>
+    cache.changeMessage(event.chatId, event.messageId, message => applyThreadCount(message, event)),
+  );
+  useSocketEvent('reaction.updated', event =>
+    cache.changeMessage(event.chatId, event.messageId, message =>
+      applyReactionEvent(message, event, userId),
+    ),
+  );
+  useSocketEvent('history.changed', ({ chatId }) => cache.refetchChat(chatId));
+  useSocketEvent('block.updated', () => cache.refetchAllChats());
+
+  useSocketEvent('chat.closed', ({ chatId, reason }) => {
+    cache.clearChat(chatId);
+    if (reason !== 'deleted') return;
+    void deleteChatDrafts(accountStorage, chatId);
+    for (const entry of outbox.getState().entries) {
+      if (entry.chatId === chatId) void removeEntry(entry.clientMessageId);
+    }
+  });
+}

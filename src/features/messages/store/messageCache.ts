@@ -1,0 +1,107 @@
+import type { Message } from '@samesky/contract';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+
+import type { Unsubscribe } from '../../../platform/adapters';
+import { flattenPages } from '../../../shared/api/pagination';
+import {
+  EMPTY_HISTORY,
+  insertMessage,
+  keepFirstPage,
+  updateMessage,
+  type History,
+} from './history';
+import { createLiveQueries } from './liveQueries';
+import { messageKeys } from './messageKeys';
+import { applyDeletion } from './messageUpdates';
+
+/** Every write to the cached histories and thread roots. */
+export interface MessageCache {
+  startReplayingUpdates(): Unsubscribe;
+  findTopLevelMessage(chatId: string, messageId: string): Message | undefined;
+  addMessages(chatId: string, messages: Message[]): void;
+  changeMessage(chatId: string, messageId: string, update: (message: Message) => Message): void;
+  markMessageDeleted(chatId: string, messageId: string): void;
+  /** Reduces the next refetch of the histories under `queryKey` to one page. */
+  dropOlderPages(queryKey: QueryKey): void;
+  refetchChat(chatId: string): void;
+  refetchAllChats(): void;
+  /** Removes the chat's messages from the device. An open conversation asks the server again. */
+  clearChat(chatId: string): void;
+}
+
+export function createMessageCache(queryClient: QueryClient): MessageCache {
+  const { updateQueries, startReplayingUpdates } = createLiveQueries(queryClient);
+  // A late or repeated `message.new` must not restore a deleted message.
+  const deletedMessageIds = new Set<string>();
+
+  function changeMessage(
+    chatId: string,
+    messageId: string,
+    update: (message: Message) => Message,
+  ): void {
+    updateQueries<History>(messageKeys.chatHistories(chatId), history =>
+      updateMessage(history, messageId, update),
+    );
+    updateQueries(messageKeys.threadRoot(chatId, messageId), update);
+  }
+
+  function insertReceivedMessage(history: History, message: Message): History {
+    return insertMessage(
+      history,
+      deletedMessageIds.has(message.id) ? applyDeletion(message) : message,
+    );
+  }
+
+  /** Invalidation alone would reuse a first fetch that is already in flight. */
+  async function restartQueries(queryKey: QueryKey): Promise<void> {
+    await queryClient.cancelQueries({ queryKey });
+    await queryClient.invalidateQueries({ queryKey });
+  }
+
+  return {
+    startReplayingUpdates,
+    changeMessage,
+
+    findTopLevelMessage(chatId, messageId) {
+      const history = queryClient.getQueryData<History>(messageKeys.history(chatId, null));
+      return history && flattenPages(history).find(message => message.id === messageId);
+    },
+
+    addMessages(chatId, messages) {
+      for (const parentId of new Set(messages.map(message => message.parentId))) {
+        const siblings = messages.filter(message => message.parentId === parentId);
+        updateQueries<History>(messageKeys.history(chatId, parentId), history =>
+          siblings.reduce(insertReceivedMessage, history),
+        );
+      }
+    },
+
+    markMessageDeleted(chatId, messageId) {
+      deletedMessageIds.add(messageId);
+      changeMessage(chatId, messageId, applyDeletion);
+    },
+
+    dropOlderPages: queryKey => updateQueries(queryKey, keepFirstPage),
+
+    refetchChat(chatId) {
+      void restartQueries(messageKeys.chatHistories(chatId));
+      void restartQueries(messageKeys.chatThreadRoots(chatId));
+    },
+
+    refetchAllChats() {
+      void restartQueries(messageKeys.allHistories());
+      void restartQueries(messageKeys.allThreadRoots());
+    },
+
+    clearChat(chatId) {
+      updateQueries(messageKeys.chatHistories(chatId), () => EMPTY_HISTORY);
+      for (const queryKey of [
+        messageKeys.chatHistories(chatId),
+        messageKeys.chatThreadRoots(chatId),
+      ]) {
+        queryClient.removeQueries({ queryKey, type: 'inactive' });
+        void restartQueries(queryKey);
+      }
+    },
+  };
+}
