@@ -28,3 +28,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* A multiline input grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -22,6 +22,7 @@ const environmentSchema = z.object({
       'Expected "name@host" or "Name <name@host>"',
     ),
   IMAGE_DIRECTORY: z.string(),
+  HOST: z.string().optional(),
   PORT: portSchema.default(3000),
   METRICS_PORT: portSchema.optional(),
   REDIS_URL: z.url({ protocol: /^rediss?$/ }).optional(),
@@ -73,6 +74,7 @@ export interface ServerConfig extends AppConfig {
   smtpUrl: string;
   mailFrom: string;
   imageDirectory: string;
+  host?: string;
   port: number;
   metricsPort?: number;
   redisUrl?: string;
@@ -98,6 +100,7 @@ export function loadConfig(environment: NodeJS.ProcessEnv): ServerConfig {
     smtpUrl: variables.SMTP_URL,
     mailFrom: variables.MAIL_FROM,
     imageDirectory: variables.IMAGE_DIRECTORY,
+    host: variables.HOST,
     port: variables.PORT,
     metricsPort: variables.METRICS_PORT,
     redisUrl: variables.REDIS_URL,

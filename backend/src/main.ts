@@ -49,7 +49,7 @@ async function main(): Promise<void> {
     createWebRouter(WEB_DIRECTORY),
   );
 
-  const port = await app.listen(config.port);
+  const port = await app.listen(config.port, config.host);
   const stopJobs = scheduleJobs(app.context, JOBS);
   logger.info({ port }, 'Listening');
 

@@ -27,7 +27,8 @@ export type RootParamList = {
   Chat: { chatId: string };
   Thread: { chatId: string; messageId: string };
   ChatSettings: { chatId: string };
-  Members: { chatId: string };
+  /** With `handover`, picks the next admin; the user then leaves or takes that role. */
+  Members: { chatId: string; handover?: 'leave' | 'publisher' | 'subscriber' };
   DmRequests: undefined;
 
   ChannelEditor: { channelId?: string } | undefined;
