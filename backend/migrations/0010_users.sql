@@ -9,8 +9,12 @@ CREATE TABLE users (
   profile_shared boolean NOT NULL DEFAULT false,
   adult_confirmed boolean NOT NULL DEFAULT false,
   suspended_at timestamptz,
+  -- Set from the request to delete the account until the row is deleted.
+  deletion_started_at timestamptz,
   created_at timestamptz NOT NULL
 );
+CREATE INDEX users_deletion_index ON users (deletion_started_at)
+  WHERE deletion_started_at IS NOT NULL;
 
 CREATE TABLE sessions (
   id uuid PRIMARY KEY,

@@ -1,15 +1,29 @@
 import { z } from 'zod';
 
 import { idSchema } from './common';
+import { multilineTextSchema } from './text';
 
-export const reportTargetSchema = z.union([
-  z.object({ messageId: idSchema }),
-  z.object({ postId: idSchema }),
-  z.object({ targetUserId: idSchema, chatId: idSchema.optional() }),
-  z.object({ chatId: idSchema }),
-  z.object({ channelId: idSchema }),
-]);
+export const REPORT_REASON_MAX_LENGTH = 1000;
+
+export const blockParamsSchema = z.object({ userId: idSchema });
+
+/** The most specific target comes first, because the first match wins. */
+const reportTargetSchema = z.union(
+  [
+    z.object({ messageId: idSchema }),
+    z.object({ postId: idSchema }),
+    z.object({ targetUserId: idSchema, chatId: idSchema.optional() }),
+    z.object({ chatId: idSchema }),
+    z.object({ channelId: idSchema }),
+  ],
+  'Expected one of targetUserId, messageId, postId, chatId and channelId',
+);
 export type ReportTarget = z.infer<typeof reportTargetSchema>;
+
+export const createReportRequestSchema = reportTargetSchema.and(
+  z.object({ reason: multilineTextSchema.min(1).max(REPORT_REASON_MAX_LENGTH) }),
+);
+export type CreateReportRequest = z.infer<typeof createReportRequestSchema>;
 
 export interface ModerationServerEvents {
   /** Sent to all devices of a user who blocked or unblocked `userId`. */

@@ -19,3 +19,11 @@ export const profileSchema = z.object({
   channels: z.array(channelSummarySchema),
 });
 export type Profile = z.infer<typeof profileSchema>;
+
+/** `GET /users/:id/relationship`: what the requesting user can do with another user. */
+export const relationshipSchema = z.object({
+  /** Whether the requesting user has blocked the other. The reverse is never disclosed here. */
+  isBlocked: z.boolean(),
+  isProfileShared: z.boolean(),
+});
+export type Relationship = z.infer<typeof relationshipSchema>;

@@ -41,7 +41,20 @@ export type CreateAccountRequest = z.infer<typeof createAccountRequestSchema>;
 export const sessionResponseSchema = z.object({ token: z.string(), user: userSchema });
 export type SessionResponse = z.infer<typeof sessionResponseSchema>;
 
-export const usernameAvailabilitySchema = z.object({ available: z.boolean() });
+/** An item of `GET /sessions`: a device on which the user is signed in. */
+export const deviceSessionSchema = z.object({
+  id: idSchema,
+  deviceName: z.string().nullable(),
+  isCurrent: z.boolean(),
+  createdAt: timestampSchema,
+});
+export type DeviceSession = z.infer<typeof deviceSessionSchema>;
+
+export const usernameAvailabilitySchema = z.object({
+  available: z.boolean(),
+  /** Set when the name is unavailable although no account has it. */
+  reason: z.enum(['malformed', 'reserved', 'abusive']).optional(),
+});
 export type UsernameAvailability = z.infer<typeof usernameAvailabilitySchema>;
 
 const RESERVED_USERNAMES = new Set([

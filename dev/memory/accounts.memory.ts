@@ -1,8 +1,14 @@
+import { isUndefined, omitBy } from 'es-toolkit';
+
 import type {
   AccountRepository,
   UserRecord,
 } from '../../backend/src/modules/accounts/accounts.repository';
-import { copyRow, type MemoryTables } from './memoryTables';
+import { copyRow, markImageAttached, type MemoryTables } from './memoryTables';
+
+export function findUsername(tables: MemoryTables, userId: string | null): string | null {
+  return tables.users.find(({ id }) => id === userId)?.username ?? null;
+}
 
 export function createMemoryAccountRepository(tables: MemoryTables): AccountRepository {
   return {
@@ -24,5 +30,26 @@ export function createMemoryAccountRepository(tables: MemoryTables): AccountRepo
 
     findUserByUsername: async username =>
       copyRow(tables.users.find(user => user.username === username)),
+
+    findUserByEmail: async email => copyRow(tables.users.find(user => user.email === email)),
+
+    async updateUser(userId, changes) {
+      const user = tables.users.find(({ id }) => id === userId);
+      if (!user) return null;
+      markImageAttached(tables, changes.avatarImageId);
+      return copyRow<UserRecord>(Object.assign(user, omitBy(changes, isUndefined)));
+    },
+
+    async setEmail(userId, email) {
+      if (tables.users.some(user => user.email === email && user.id !== userId)) return false;
+      const user = tables.users.find(({ id }) => id === userId);
+      if (user) user.email = email;
+      return true;
+    },
+
+    async setSuspendedAt(userId, suspendedAt) {
+      const user = tables.users.find(({ id }) => id === userId);
+      if (user) user.suspendedAt = suspendedAt;
+    },
   };
 }

@@ -1,3 +1,5 @@
+import { remove, sortBy } from 'es-toolkit';
+
 import type { BlockRepository } from '../../backend/src/modules/blocks/blocks.repository';
 import type { MemoryTables } from './memoryTables';
 
@@ -15,6 +17,23 @@ export function isEitherBlocked(tables: MemoryTables, firstId: string, secondId:
 
 export function createMemoryBlockRepository(tables: MemoryTables): BlockRepository {
   return {
+    async insertBlock(block) {
+      if (!hasBlocked(tables, block.blockerId, block.blockedId)) tables.blocks.push({ ...block });
+    },
+
+    async deleteBlock(blockerId, blockedId) {
+      remove(tables.blocks, row => row.blockerId === blockerId && row.blockedId === blockedId);
+    },
+
+    listBlockedUsers: async (blockerId, afterUsername, limit) =>
+      sortBy(tables.users, ['username'])
+        .filter(user => hasBlocked(tables, blockerId, user.id))
+        .filter(user => afterUsername === null || user.username > afterUsername)
+        .slice(0, limit)
+        .map(user => ({ ...user })),
+
+    hasBlocked: async (blockerId, blockedId) => hasBlocked(tables, blockerId, blockedId),
+
     isEitherBlocked: async (firstId, secondId) => isEitherBlocked(tables, firstId, secondId),
   };
 }

@@ -4,10 +4,15 @@ import type { CaptureRecord } from '../../backend/src/modules/captures/captures.
 import type { ChannelRecord } from '../../backend/src/modules/channels/channels.repository';
 import type { ChatRecord } from '../../backend/src/modules/chats/chats.repository';
 import type { DmRequestRecord } from '../../backend/src/modules/dm-requests/dmRequests.repository';
+import type {
+  EmailCodeKey,
+  EmailCodeState,
+} from '../../backend/src/modules/email/emailCodes.repository';
 import type { FollowRecord } from '../../backend/src/modules/follows/follows.repository';
 import type { ImageRecord } from '../../backend/src/modules/images/images.repository';
 import type { MembershipRecord } from '../../backend/src/modules/memberships/memberships.repository';
 import type { MessageRecord } from '../../backend/src/modules/messages/messages.repository';
+import type { ReportRecord } from '../../backend/src/modules/moderation/reports.repository';
 import type { NotificationRecord } from '../../backend/src/modules/notifications/notifications.repository';
 import type { PostRecord } from '../../backend/src/modules/posts/posts.repository';
 import type { ReactionRecord } from '../../backend/src/modules/reactions/reactions.repository';
@@ -24,6 +29,7 @@ export interface MemoryTables {
   chats: ChatRecord[];
   discussionReads: { chatId: string; userId: string; lastReadSequence: number }[];
   dmRequests: DmRequestRecord[];
+  emailCodes: (EmailCodeKey & EmailCodeState & { updatedAt: Date })[];
   follows: FollowRecord[];
   images: (ImageRecord & { wasAttached: boolean })[];
   memberships: MembershipRecord[];
@@ -31,6 +37,7 @@ export interface MemoryTables {
   notifications: NotificationRecord[];
   posts: PostRecord[];
   reactions: ReactionRecord[];
+  reports: ReportRecord[];
   selfieEntries: SelfieEntryRecord[];
   sessions: SessionRecord[];
   users: UserRecord[];
@@ -46,6 +53,7 @@ export function createMemoryTables(): MemoryTables {
     chats: [],
     discussionReads: [],
     dmRequests: [],
+    emailCodes: [],
     follows: [],
     images: [],
     memberships: [],
@@ -53,6 +61,7 @@ export function createMemoryTables(): MemoryTables {
     notifications: [],
     posts: [],
     reactions: [],
+    reports: [],
     selfieEntries: [],
     sessions: [],
     users: [],

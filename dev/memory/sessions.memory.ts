@@ -1,3 +1,5 @@
+import { remove } from 'es-toolkit';
+
 import type { SessionRepository } from '../../backend/src/modules/sessions/sessions.repository';
 import type { MemoryTables } from './memoryTables';
 
@@ -12,5 +14,15 @@ export function createMemorySessionRepository(tables: MemoryTables): SessionRepo
       const user = tables.users.find(row => row.id === session?.userId);
       return session && user ? { id: session.id, user: { ...user } } : null;
     },
+
+    listSessions: async (userId, before, limit) =>
+      tables.sessions
+        .filter(row => row.userId === userId && (!before || row.createdAt < before.createdAt))
+        .reverse()
+        .slice(0, limit)
+        .map(row => ({ ...row })),
+
+    deleteSession: async (userId, sessionId) =>
+      remove(tables.sessions, row => row.userId === userId && row.id === sessionId).length > 0,
   };
 }

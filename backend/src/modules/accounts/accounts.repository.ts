@@ -1,4 +1,9 @@
+import type { UpdateUserRequest } from '@samesky/contract';
+import { DatabaseError } from 'pg';
+
 import type { Database } from '../../database/pool';
+
+const UNIQUE_VIOLATION = '23505';
 
 export interface PublicUserRecord {
   id: string;
@@ -22,6 +27,12 @@ export interface AccountRepository {
   insertUser(user: NewUser): Promise<UserRecord | null>;
   findUserById(userId: string): Promise<UserRecord | null>;
   findUserByUsername(username: string): Promise<UserRecord | null>;
+  findUserByEmail(email: string): Promise<UserRecord | null>;
+  /** Leaves undefined fields unchanged. Returns null if the user does not exist. */
+  updateUser(userId: string, changes: UpdateUserRequest): Promise<UserRecord | null>;
+  /** Returns false if another user has the address. Must not run inside a transaction. */
+  setEmail(userId: string, email: string): Promise<boolean>;
+  setSuspendedAt(userId: string, suspendedAt: Date | null): Promise<void>;
 }
 
 export const USER_COLUMNS = `
@@ -59,6 +70,44 @@ export function createAccountRepository(database: Database): AccountRepository {
         [username],
       );
       return rows[0] ?? null;
+    },
+
+    async findUserByEmail(email) {
+      const { rows } = await database.query<UserRecord>(
+        `SELECT ${USER_COLUMNS} FROM users WHERE email = $1`,
+        [email],
+      );
+      return rows[0] ?? null;
+    },
+
+    async updateUser(userId, { avatarImageId, profileShared, adultConfirmed }) {
+      const { rows } = await database.query<UserRecord>(
+        `UPDATE users SET
+           avatar_image_id = CASE WHEN $2 THEN $3 ELSE avatar_image_id END,
+           profile_shared = coalesce($4, profile_shared),
+           adult_confirmed = coalesce($5, adult_confirmed)
+         WHERE id = $1
+         RETURNING ${USER_COLUMNS}`,
+        [userId, avatarImageId !== undefined, avatarImageId, profileShared, adultConfirmed],
+      );
+      return rows[0] ?? null;
+    },
+
+    async setEmail(userId, email) {
+      try {
+        await database.query('UPDATE users SET email = $2 WHERE id = $1', [userId, email]);
+        return true;
+      } catch (error) {
+        if (error instanceof DatabaseError && error.code === UNIQUE_VIOLATION) return false;
+        throw error;
+      }
+    },
+
+    async setSuspendedAt(userId, suspendedAt) {
+      await database.query('UPDATE users SET suspended_at = $2 WHERE id = $1', [
+        userId,
+        suspendedAt,
+      ]);
     },
   };
 }

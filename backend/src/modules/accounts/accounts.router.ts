@@ -1,14 +1,11 @@
-import {
-  createAccountRequestSchema,
-  usernameSchema,
-  type UsernameAvailability,
-} from '@samesky/contract';
+import { createAccountRequestSchema, updateUserRequestSchema } from '@samesky/contract';
 import { Router } from 'express';
 
 import type { AppContext } from '../../context';
-import { getClientIp, getSession } from '../../http/authentication';
+import { getClientIp, getSession, getUserId } from '../../http/authentication';
+import { deleteAccount } from './accountDeletion.service';
 import { toUser } from './accounts.responses';
-import { createAccount, isUsernameAvailable } from './accounts.service';
+import { checkUsernameAvailability, createAccount, updateAccount } from './accounts.service';
 
 export function createSignUpRouter(context: AppContext): Router {
   const router = Router();
@@ -20,19 +17,27 @@ export function createSignUpRouter(context: AppContext): Router {
   });
 
   router.get('/usernames/:name/available', async (request, response) => {
-    const { data: username } = usernameSchema.safeParse(request.params.name);
-    const available = username !== undefined && (await isUsernameAvailable(context, username));
-    response.json({ available } satisfies UsernameAvailability);
+    response.json(await checkUsernameAvailability(context, request.params.name));
   });
 
   return router;
 }
 
-export function createAccountRouter(_context: AppContext): Router {
+export function createAccountRouter(context: AppContext): Router {
   const router = Router();
 
   router.get('/me', (request, response) => {
     response.json(toUser(getSession(request).user));
+  });
+
+  router.patch('/me', async (request, response) => {
+    const changes = updateUserRequestSchema.parse(request.body);
+    response.json(await updateAccount(context, getUserId(request), changes));
+  });
+
+  router.delete('/me', async (request, response) => {
+    await deleteAccount(context, getUserId(request));
+    response.status(204).end();
   });
 
   return router;
