@@ -1,7 +1,4 @@
-export { useCurrentUserRefresh } from './hooks/useCurrentUserRefresh';
+export { storeCurrentUser, useCurrentUserRefresh } from './hooks/useCurrentUserRefresh';
+export { EmailVerifyScreen } from './screens/EmailVerifyScreen';
 export { UsernameScreen } from './screens/UsernameScreen';
 export { WelcomeScreen } from './screens/WelcomeScreen';
-// Scaffold: replace with a re-export of the implementation.
-export function EmailVerifyScreen(): null {
-  return null;
-}

@@ -1,17 +1,5 @@
-// Scaffold: the agreed exports of this feature. Replace each with a re-export of its implementation.
-import type { ReportTarget } from '@samesky/contract';
-
-/** Asks for a reason, sends the report and confirms with a toast. */
-export function openReportSheet(_target: ReportTarget, _onReported?: () => void): void {}
-export function BlockedUsersScreen(): null {
-  return null;
-}
-export function CommunityRulesScreen(): null {
-  return null;
-}
-export function PrivacyScreen(): null {
-  return null;
-}
-export function ReportSheetHost(): null {
-  return null;
-}
+export { openReportSheet, ReportSheetHost } from './components/ReportSheet';
+export { useBlockActions } from './hooks/useBlocks';
+export { BlockedUsersScreen } from './screens/BlockedUsersScreen';
+export { CommunityRulesScreen } from './screens/CommunityRulesScreen';
+export { PrivacyScreen } from './screens/PrivacyScreen';

@@ -7,7 +7,14 @@ import { fetchUsernameAvailability } from '../services/accountService';
 
 /** `incomplete` input becomes valid by typing more. `unknown` means that the check failed. */
 type UsernameStatus =
-  'incomplete' | 'invalid' | 'reserved' | 'checking' | 'unknown' | 'available' | 'taken';
+  | 'incomplete'
+  | 'invalid'
+  | 'reserved'
+  | 'abusive'
+  | 'checking'
+  | 'unknown'
+  | 'available'
+  | 'taken';
 
 export function useUsernameStatus(input: string): UsernameStatus {
   const http = useHttp();
@@ -25,5 +32,6 @@ export function useUsernameStatus(input: string): UsernameStatus {
   if (isReservedUsername(username)) return 'reserved';
   if (username !== debouncedUsername || availability.isPending) return 'checking';
   if (availability.isError) return 'unknown';
-  return availability.data ? 'available' : 'taken';
+  if (availability.data.reason === 'abusive') return 'abusive';
+  return availability.data.available ? 'available' : 'taken';
 }

@@ -27,6 +27,7 @@ export function UsernameScreen({ navigation }: ScreenProps<'Username'>): ReactEl
     if (accountCreation.error) return getErrorText(accountCreation.error);
     if (status === 'invalid') return t('username.invalid');
     if (status === 'reserved') return t('errors:USERNAME_RESERVED');
+    if (status === 'abusive') return t('errors:ABUSIVE_TEXT');
     if (status === 'taken') return t('errors:USERNAME_TAKEN');
     return undefined;
   }

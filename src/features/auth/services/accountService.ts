@@ -9,9 +9,8 @@ import type { AxiosInstance } from 'axios';
 export async function fetchUsernameAvailability(
   http: AxiosInstance,
   username: string,
-): Promise<boolean> {
-  const response = await http.get<UsernameAvailability>(`/usernames/${username}/available`);
-  return response.data.available;
+): Promise<UsernameAvailability> {
+  return (await http.get<UsernameAvailability>(`/usernames/${username}/available`)).data;
 }
 
 export async function createAccount(
