@@ -36,6 +36,7 @@ export const postSchema = postContentSchema.extend({
   ...discussionSummarySchema.shape,
   /** Increases by one for each post of the channel. */
   sequence: z.int(),
+  clientPostId: idSchema,
   discussionChatId: idSchema,
   /** Null unless the user owns the channel or has commented on the post. */
   unreadCommentCount: z.int().nullable(),
@@ -73,6 +74,13 @@ export type UpdatePostRequest = z.infer<typeof updatePostRequestSchema>;
 export const channelSubscriptionSchema = z.object({ channelId: idSchema });
 export type ChannelSubscription = z.infer<typeof channelSubscriptionSchema>;
 
+export interface DiscussionEvent extends Omit<DiscussionSummary, 'recentCommenters'> {
+  channelId: string;
+  postId: string;
+  /** Withheld from a receiver who has blocked one of them. */
+  recentCommenters?: DiscussionSummary['recentCommenters'];
+}
+
 export interface PostClientEvents {
   'channel.subscribe': (payload: ChannelSubscription, acknowledge: Acknowledge) => void;
   'channel.unsubscribe': (payload: ChannelSubscription, acknowledge?: Acknowledge) => void;
@@ -82,6 +90,6 @@ export interface PostServerEvents {
   'post.new': (post: Post) => void;
   'post.updated': (content: PostContent) => void;
   'post.deleted': (event: { channelId: string; postId: string }) => void;
-  /** Sent only to sockets that sent `channel.subscribe`. Blocked commenters are not filtered. */
-  'discussion.updated': (event: { channelId: string; postId: string } & DiscussionSummary) => void;
+  /** Sent only to sockets that sent `channel.subscribe`. */
+  'discussion.updated': (event: DiscussionEvent) => void;
 }

@@ -81,6 +81,11 @@ export function createMemoryPostRepository(tables: MemoryTables): PostRepository
     listDiscussionChatIds: async channelId =>
       listRows(channelId).map(post => post.discussionChatId),
 
+    listBlockerIds: async commenterIds =>
+      tables.blocks
+        .filter(block => commenterIds.includes(block.blockedId))
+        .map(block => block.blockerId),
+
     async updatePost(changes) {
       const post = findRow(changes.id);
       if (post) Object.assign(post, changes);

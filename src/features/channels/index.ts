@@ -1,41 +1,9 @@
-// Scaffold: the agreed exports of this feature. Replace each with a re-export of its implementation.
-import type { Channel, ChannelListItem } from '@samesky/contract';
-import {
-  skipToken,
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
-
-/** All owned and followed channels, kept live and cached offline. */
-export function useChannelList(): UseQueryResult<ChannelListItem[]> {
-  return useQuery({ queryKey: ['channelList'], queryFn: () => [] });
-}
-/** Updates queryKeys.channel and invalidates channelList, discover, suggestions and profiles. */
-export function useFollowChannel(): UseMutationResult<
-  Channel,
-  Error,
-  { channelId: string; inviteToken?: string }
-> {
-  return useMutation({});
-}
-export function ChannelEditorScreen(): null {
-  return null;
-}
-export function ChannelScreen(): null {
-  return null;
-}
-export function ChannelSettingsScreen(): null {
-  return null;
-}
-export function FollowersScreen(): null {
-  return null;
-}
-export function PostDiscussionScreen(): null {
-  return null;
-}
-export function PostEditorScreen(): null {
-  return null;
-}
-export function useChannelEvents(): void {}
+export { useChannelEvents } from './hooks/useChannelEvents';
+export { useChannelList } from './hooks/useChannelList';
+export { useFollowChannel } from './hooks/useFollowMutations';
+export { ChannelEditorScreen } from './screens/ChannelEditorScreen';
+export { ChannelScreen } from './screens/ChannelScreen';
+export { ChannelSettingsScreen } from './screens/ChannelSettingsScreen';
+export { FollowersScreen } from './screens/FollowersScreen';
+export { PostDiscussionScreen } from './screens/PostDiscussionScreen';
+export { PostEditorScreen } from './screens/PostEditorScreen';

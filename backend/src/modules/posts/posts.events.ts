@@ -24,7 +24,16 @@ export async function announceDiscussionChange(
 ): Promise<void> {
   const post = await context.repositories.posts.findPostView(id, null);
   if (!post) return;
-  context.io
-    .to(getChannelViewerRoom(channelId))
-    .emit('discussion.updated', { channelId, postId: id, ...toDiscussionSummary(post) });
+  const { recentCommenters, ...counts } = toDiscussionSummary(post);
+  const blockerIds = await context.repositories.posts.listBlockerIds(
+    recentCommenters.map(user => user.id),
+  );
+
+  const event = { channelId, postId: id, ...counts };
+  const viewers = context.io.to(getChannelViewerRoom(channelId));
+  viewers
+    .except(blockerIds.map(getUserRoom))
+    .emit('discussion.updated', { ...event, recentCommenters });
+  // Rooms cannot be intersected, so the event for the blockers also reaches the other viewers.
+  if (blockerIds.length > 0) viewers.emit('discussion.updated', event);
 }

@@ -31,6 +31,7 @@ export function toPost(post: PostView): Post {
     ...toPostContent(post),
     ...toDiscussionSummary(post),
     sequence: post.sequence,
+    clientPostId: post.clientPostId,
     discussionChatId: post.discussionChatId,
     unreadCommentCount: post.unreadCommentCount,
     createdAt: post.createdAt.toISOString(),

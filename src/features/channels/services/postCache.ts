@@ -1,0 +1,100 @@
+import type { Channel, DiscussionEvent, Page, Post, PostContent } from '@samesky/contract';
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import { orderBy } from 'es-toolkit/array';
+
+import { flattenPages } from '../../../shared/api/pagination';
+import { queryKeys } from '../../../shared/api/queryKeys';
+import { addPostToChannelList, findChannelListItem } from './channelCache';
+import { channelKeys } from './channelKeys';
+import { updateQueryData } from './updateQueryData';
+
+// A change arrives twice, in either order: in a response and in an event. Each function here gives
+// the same result when it is repeated.
+
+type PostPages = InfiniteData<Page<Post>>;
+
+interface PostIds {
+  channelId: string;
+  postId: string;
+}
+
+function mapPages(
+  data: PostPages,
+  mapItems: (posts: Post[], pageIndex: number) => Post[],
+): PostPages {
+  return {
+    ...data,
+    pages: data.pages.map((page, index) => ({ ...page, items: mapItems(page.items, index) })),
+  };
+}
+
+function updateCachedPost(
+  queryClient: QueryClient,
+  { channelId, postId }: PostIds,
+  update: (post: Post) => Post,
+): void {
+  updateQueryData(queryClient, channelKeys.post(postId), update);
+  updateQueryData<PostPages>(queryClient, channelKeys.posts(channelId), data =>
+    mapPages(data, posts => posts.map(post => (post.id === postId ? update(post) : post))),
+  );
+}
+
+/** Searches the loaded pages of every channel. */
+export function findListedPost(
+  queryClient: QueryClient,
+  isMatch: (post: Post) => boolean,
+): Post | undefined {
+  return queryClient
+    .getQueriesData<PostPages>({
+      predicate: ({ queryKey }) => queryKey[0] === 'channel' && queryKey[2] === 'posts',
+    })
+    .flatMap(([, data]) => (data ? flattenPages(data) : []))
+    .find(isMatch);
+}
+
+export function applyNewPost(queryClient: QueryClient, post: Post): void {
+  updateQueryData<PostPages>(queryClient, channelKeys.posts(post.channelId), data => {
+    if (flattenPages(data).some(({ id }) => id === post.id)) return data;
+    return mapPages(data, (posts, pageIndex) =>
+      pageIndex === 0 ? orderBy([post, ...posts], ['sequence'], ['desc']) : posts,
+    );
+  });
+  addPostToChannelList(queryClient, post);
+}
+
+export function applyPostEdit(
+  queryClient: QueryClient,
+  { id: postId, channelId, text, image, imageUrl, editedAt }: PostContent,
+): void {
+  updateCachedPost(queryClient, { channelId, postId }, post =>
+    (editedAt ?? '') < (post.editedAt ?? '') ? post : { ...post, text, image, imageUrl, editedAt },
+  );
+  if (findChannelListItem(queryClient, channelId)?.lastPost?.id === postId) {
+    void queryClient.invalidateQueries({ queryKey: queryKeys.channelList() });
+  }
+}
+
+export function applyPostDeletion(queryClient: QueryClient, { channelId, postId }: PostIds): void {
+  updateQueryData<PostPages>(queryClient, channelKeys.posts(channelId), data =>
+    mapPages(data, posts => posts.filter(post => post.id !== postId)),
+  );
+  updateQueryData<Channel>(queryClient, queryKeys.channel(channelId), channel =>
+    channel.pinnedPostId === postId ? { ...channel, pinnedPostId: null } : channel,
+  );
+  void queryClient.resetQueries({ queryKey: channelKeys.post(postId) });
+
+  const listItem = findChannelListItem(queryClient, channelId);
+  if (listItem && (listItem.unreadCount > 0 || listItem.lastPost?.id === postId)) {
+    void queryClient.invalidateQueries({ queryKey: queryKeys.channelList() });
+  }
+}
+
+/** An event has no `unreadCommentCount`, because that differs from reader to reader. */
+export function applyDiscussionChange(
+  queryClient: QueryClient,
+  { channelId, postId, ...discussion }: DiscussionEvent & Partial<Pick<Post, 'unreadCommentCount'>>,
+): void {
+  updateCachedPost(queryClient, { channelId, postId }, post =>
+    discussion.discussionVersion < post.discussionVersion ? post : { ...post, ...discussion },
+  );
+}
