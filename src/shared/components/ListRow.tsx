@@ -35,7 +35,7 @@ export function ListRow({
     <View className="flex-row items-center gap-3 py-2.5">
       {leading}
       <View className="flex-1">
-        <Text variant="row" numberOfLines={1}>
+        <Text variant="row" numberOfLines={variant === 'card' ? 2 : 1}>
           {title}
         </Text>
         {subtitle ? (
