@@ -22,6 +22,7 @@ CREATE TABLE notifications (
 );
 CREATE INDEX notifications_message_index ON notifications (message_id) WHERE message_id IS NOT NULL;
 CREATE INDEX notifications_post_index ON notifications (post_id) WHERE post_id IS NOT NULL;
+CREATE INDEX notifications_source_index ON notifications (source_name) WHERE type <> 'post';
 
 -- Posts whose followers are still being notified, in the order of their user ids.
 CREATE TABLE post_fanouts (
