@@ -1,17 +1,14 @@
 import type { Chat, Message } from '@samesky/contract';
-import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { isTransientError } from '../../../shared/api/apiError';
 import { KeyboardAvoider } from '../../../shared/components/KeyboardAvoider';
 import { QueryView } from '../../../shared/components/QueryView';
-import { useCurrentUser } from '../../../shared/session/useSession';
 import { useNotificationPrompt } from '../../notifications';
-import type { HistoryQuery } from '../hooks/useHistory';
+import type { ConversationMessages } from '../hooks/useMessages';
 import { useMessaging } from '../hooks/useMessaging';
-import { useOutboxEntries } from '../hooks/useOutboxEntries';
 import type { UnreadDivider } from '../hooks/useUnreadDivider';
-import { appendOutboxEntries } from '../layout/rows';
 import { getConversationPermissions } from '../store/conversationPermissions';
 import { getDraftKey } from '../store/draftStorage';
 import type { MessageContent } from '../store/outboxEntry';
@@ -24,10 +21,9 @@ import { ThreadRootCard } from './ThreadRootCard';
 
 const NO_DIVIDER: UnreadDivider = { firstUnreadId: null, opensAtDivider: false };
 
-interface ConversationLayoutProps {
+interface ConversationLayoutProps extends ConversationMessages {
   chat: Chat;
-  history: HistoryQuery;
-  /** Set if `history` holds the replies to this message. */
+  /** Set if `messages` are the replies to this message. */
   threadRoot?: Message;
   unreadDivider?: UnreadDivider;
   placeholder: string;
@@ -39,6 +35,7 @@ interface ConversationLayoutProps {
 export function ConversationLayout({
   chat,
   history,
+  messages,
   threadRoot,
   unreadDivider = NO_DIVIDER,
   placeholder,
@@ -47,14 +44,8 @@ export function ConversationLayout({
 }: ConversationLayoutProps): ReactElement {
   const { outbox } = useMessaging();
   const promptForNotifications = useNotificationPrompt();
-  const currentUserId = useCurrentUser().id;
   const listRef = useRef<MessageListHandle>(null);
   const parentId = threadRoot?.id ?? null;
-  const entries = useOutboxEntries(chat.id, parentId);
-  const messages = useMemo(
-    () => appendOutboxEntries(history.data ?? [], entries, currentUserId),
-    [currentUserId, entries, history.data],
-  );
 
   const { canPostMessage, canReplyInThread } = getConversationPermissions(chat);
   const canWrite = threadRoot ? canReplyInThread : canPostMessage;

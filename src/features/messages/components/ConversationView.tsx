@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../shared/components/EmptyState';
-import { useHistory } from '../hooks/useHistory';
+import { useMessages } from '../hooks/useMessages';
 import { useReadCursor } from '../hooks/useReadCursor';
 import { useUnreadDivider } from '../hooks/useUnreadDivider';
 import { getConversationPermissions } from '../store/conversationPermissions';
@@ -29,7 +29,7 @@ export function ConversationView({
   emptyState,
 }: ConversationViewProps): ReactElement {
   const { t } = useTranslation('messages');
-  const history = useHistory(chat, null);
+  const { history, messages } = useMessages(chat, null);
   const unreadDivider = useUnreadDivider(chat, history);
   useReadCursor(chat, history.data?.at(-1));
   const { canPostMessage } = getConversationPermissions(chat);
@@ -38,6 +38,7 @@ export function ConversationView({
     <ConversationLayout
       chat={chat}
       history={history}
+      messages={messages}
       unreadDivider={unreadDivider}
       placeholder={placeholder ?? t('composer.message')}
       guestBar={guestBar}

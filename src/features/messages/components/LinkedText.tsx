@@ -1,8 +1,7 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 
-import { useAdapters } from '../../../platform/AdaptersContext';
 import { Text } from '../../../shared/components/Text';
-import { showErrorToast } from '../../../shared/components/Toast';
+import { useOpenLink } from '../hooks/useOpenLink';
 import { splitLinks } from '../layout/splitLinks';
 import { isRightToLeft } from '../layout/textShape';
 
@@ -24,7 +23,7 @@ export function LinkedText({
   suffix,
   onLinkLongPress,
 }: LinkedTextProps): ReactElement {
-  const { links } = useAdapters();
+  const openLink = useOpenLink();
   const segments = useMemo(() => splitLinks(text), [text]);
 
   return (
@@ -39,7 +38,7 @@ export function LinkedText({
             role="link"
             tone="primary"
             className="underline"
-            onPress={() => links.openUrl(url).catch(showErrorToast)}
+            onPress={() => openLink(url)}
             onLongPress={onLinkLongPress}
           >
             {segmentText}

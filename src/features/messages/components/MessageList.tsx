@@ -1,15 +1,23 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItemInfo,
+  type ViewToken,
+} from '@shopify/flash-list';
 import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { Keyboard, View } from 'react-native';
 
+import { Gradient } from '../../../shared/components/Gradient';
 import { NextPageStatus } from '../../../shared/components/PagedList';
 import { useCurrentUser } from '../../../shared/session/useSession';
+import { colors } from '../../../shared/theme/tokens';
 import { useFollowLatest } from '../hooks/useFollowLatest';
-import type { HistoryQuery } from '../hooks/useHistory';
+import type { ConversationMessages } from '../hooks/useMessages';
 import { useOlderMessages } from '../hooks/useOlderMessages';
 import type { UnreadDivider } from '../hooks/useUnreadDivider';
 import { getRowKey, getRowLayout } from '../layout/rows';
 import { isStoredMessage, type ListedMessage } from '../store/outboxEntry';
+import { FloatingDayLabel, type FloatingDayHandle } from './FloatingDayLabel';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { MessageRow } from './MessageRow';
 
@@ -17,20 +25,19 @@ import { MessageRow } from './MessageRow';
 const DRAW_DISTANCE = 800;
 /** Leaves the end of the last read message visible above the divider. */
 const DIVIDER_SCROLL_PARAMS = { viewOffset: -48 };
+const VIEWABILITY_CONFIG = { minimumViewTime: 0, waitForInteraction: true };
 
 export interface MessageListHandle {
   scrollToLatest(): void;
 }
 
-interface MessageListProps extends UnreadDivider {
+interface MessageListProps extends ConversationMessages, UnreadDivider {
   ref: Ref<MessageListHandle>;
-  history: HistoryQuery;
-  /** The history and the outbox, oldest first. Not empty. */
-  messages: ListedMessage[];
   /** Where messages lie while they do not fill the list. */
   alignment: 'top' | 'bottom';
 }
 
+/** `messages` must not be empty, because the list chooses its opening row when it mounts. */
 export function MessageList({
   ref,
   history,
@@ -41,6 +48,7 @@ export function MessageList({
 }: MessageListProps): ReactElement {
   const currentUserId = useCurrentUser().id;
   const listRef = useRef<FlashListRef<ListedMessage>>(null);
+  const floatingDayRef = useRef<FloatingDayHandle>(null);
   const { isFollowing, scrollToLatest, listProps } = useFollowLatest(listRef, !opensAtDivider);
   const loadOlderMessages = useOlderMessages(history);
   const [initialIndex] = useState(() =>
@@ -55,6 +63,15 @@ export function MessageList({
   function renderRow({ item, index }: ListRenderItemInfo<ListedMessage>): ReactElement {
     const neighbours = { previous: messages[index - 1], next: messages[index + 1] };
     return <MessageRow message={item} {...getRowLayout(item, neighbours, layoutOptions)} />;
+  }
+
+  function showTopDay({
+    viewableItems: [topRow],
+  }: {
+    viewableItems: ViewToken<ListedMessage>[];
+  }): void {
+    const isInsideHistory = !isFollowing && topRow !== undefined && topRow.index !== 0;
+    floatingDayRef.current?.showDay(isInsideHistory ? topRow.item.createdAt : null);
   }
 
   return (
@@ -73,10 +90,16 @@ export function MessageList({
         maintainVisibleContentPosition={{ startRenderingFromBottom: alignment === 'bottom' }}
         onStartReached={loadOlderMessages}
         onStartReachedThreshold={1}
+        onViewableItemsChanged={showTopDay}
+        viewabilityConfig={VIEWABILITY_CONFIG}
         onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
       />
-      <View className="absolute top-2 min-w-[52px] self-center rounded-full bg-raised">
+      <View className="pointer-events-none absolute inset-x-0 top-0 h-3">
+        <Gradient colors={[colors.background, colors.background]} opacities={[1, 0]} />
+      </View>
+      <FloatingDayLabel ref={floatingDayRef} />
+      <View className="absolute top-10 min-w-[52px] self-center rounded-full bg-raised">
         <NextPageStatus query={history} />
       </View>
       {!isFollowing && (

@@ -1,9 +1,11 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, type AccessibilityActionEvent } from 'react-native';
 
 import { useConversation } from '../hooks/useConversation';
+import { useOpenLink } from '../hooks/useOpenLink';
+import { splitLinks } from '../layout/splitLinks';
 import { isStoredMessage, type ListedMessage } from '../store/outboxEntry';
 
 const LONG_PRESS_DELAY_MS = 300;
@@ -25,6 +27,17 @@ export function MessagePressable({
 }: MessagePressableProps): ReactElement {
   const { t } = useTranslation('messages');
   const { openActions, openImage } = useConversation();
+  const openLink = useOpenLink();
+
+  // A screen reader treats the message as one element, so each link is offered as an action.
+  const linkActions = splitLinks(message.text ?? '').flatMap(({ text, url }) =>
+    url ? { name: url, label: t('actions.openLink', { link: text }) } : [],
+  );
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    if (nativeEvent.actionName === 'longpress') openActions(message);
+    else openLink(nativeEvent.actionName);
+  }
 
   function handlePress(): void {
     if (!isStoredMessage(message)) openActions(message);
@@ -34,12 +47,11 @@ export function MessagePressable({
   return (
     <Pressable
       testID="message"
-      disabled={message.status === 'deleted'}
       delayLongPress={LONG_PRESS_DELAY_MS}
       onPress={handlePress}
       onLongPress={() => openActions(message)}
-      accessibilityActions={[{ name: 'longpress', label: t('actions.open') }]}
-      onAccessibilityAction={() => openActions(message)}
+      accessibilityActions={[{ name: 'longpress', label: t('actions.open') }, ...linkActions]}
+      onAccessibilityAction={handleAccessibilityAction}
       className={clsx('active:opacity-80', className)}
     >
       {children}

@@ -6,27 +6,14 @@ import { Pressable, View } from 'react-native';
 
 import { Avatar } from '../../../shared/components/Avatar';
 import { Text } from '../../../shared/components/Text';
-import { useTimeFormatter } from '../../../shared/format/timeFormatter';
 import { openUserSheet } from '../../profile';
 import { useConversation } from '../hooks/useConversation';
-import { useToday } from '../hooks/useToday';
 import type { RowLayout } from '../layout/rows';
 import { isStoredMessage, type ListedMessage } from '../store/outboxEntry';
+import { DayLabel } from './DayLabel';
 import { MessageBubble } from './MessageBubble';
 import { MessageChips } from './MessageChips';
 import { SendFailure } from './SendFailure';
-
-function DaySeparator({ timestamp }: { timestamp: string }): ReactElement {
-  const { formatDay } = useTimeFormatter();
-  const today = useToday();
-  return (
-    <View className="mt-3 self-center rounded-full bg-card px-3 py-1">
-      <Text role="heading" variant="metaStrong" tone="muted">
-        {formatDay(timestamp, today)}
-      </Text>
-    </View>
-  );
-}
 
 function UnreadSeparator(): ReactElement {
   const { t } = useTranslation('messages');
@@ -68,7 +55,7 @@ export const MessageRow = memo(function MessageRow({
 
   return (
     <View className="px-3.5">
-      {startsDay && <DaySeparator timestamp={message.createdAt} />}
+      {startsDay && <DayLabel timestamp={message.createdAt} />}
       {startsUnread && <UnreadSeparator />}
       <View className={clsx(startsGroup ? 'pt-2.5' : 'pt-[3px]', isOwn ? 'pl-14' : 'pr-9')}>
         <View className={clsx('flex-row items-end', isOwn && 'justify-end')}>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
-import { useHistory } from '../hooks/useHistory';
+import { useMessages } from '../hooks/useMessages';
 import { ConversationLayout } from './ConversationLayout';
 
 /** Leads a guest to the conversation around the thread, where they can join or follow. */
@@ -30,11 +30,12 @@ function ThreadGuestBar({ chat }: { chat: Chat }): ReactElement {
 
 export function ThreadView({ chat, root }: { chat: Chat; root: Message }): ReactElement {
   const { t } = useTranslation('messages');
-  const history = useHistory(chat, root.id);
+  const { history, messages } = useMessages(chat, root.id);
   return (
     <ConversationLayout
       chat={chat}
       history={history}
+      messages={messages}
       threadRoot={root}
       placeholder={t('composer.reply')}
       guestBar={<ThreadGuestBar chat={chat} />}
