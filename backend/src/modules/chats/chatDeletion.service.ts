@@ -1,6 +1,6 @@
 import type { AppContext } from '../../context';
 import { purgeReleasedImages } from '../images/images.service';
-import { requireChatAdmin } from './chatAuthorization';
+import { requireChatAdmin } from './chatAuthorization.service';
 import { announceChatDeletion } from './chats.events';
 
 /** Deletes the chat with its messages and their images. Checks no permission. */

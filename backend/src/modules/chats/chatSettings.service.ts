@@ -10,7 +10,7 @@ import type { AppContext } from '../../context';
 import { getChatViewerRoom, getUserRoom } from '../../realtime/rooms';
 import { createInviteToken } from '../../tokens';
 import { revokeStaleSubscriptions } from '../messages/subscriptions.service';
-import { lockExistingChat, requireChatAdmin, requireChatMember } from './chatAuthorization';
+import { lockExistingChat, requireChatAdmin, requireChatMember } from './chatAuthorization.service';
 import { announceChatUpdate } from './chats.events';
 import type { ChatSettings } from './chats.repository';
 import { assertAcceptableChatText, getChat } from './chats.service';

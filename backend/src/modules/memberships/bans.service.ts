@@ -4,7 +4,7 @@ import type { AppContext } from '../../context';
 import { createPage, decodeCursor } from '../../pagination';
 import { toPublicUser } from '../accounts/accounts.responses';
 import type { ChatUserPair } from '../chats/chatAccess.repository';
-import { requireChatAdmin } from '../chats/chatAuthorization';
+import { requireChatAdmin } from '../chats/chatAuthorization.service';
 
 export async function listBannedUsers(
   { repositories }: AppContext,

@@ -2,7 +2,11 @@ import { AppError } from '../../appError';
 import type { AppContext } from '../../context';
 import type { Repositories } from '../../database/repositories';
 import type { ChatUserPair } from '../chats/chatAccess.repository';
-import { lockExistingChat, requireChatAdmin, requireChatMember } from '../chats/chatAuthorization';
+import {
+  lockExistingChat,
+  requireChatAdmin,
+  requireChatMember,
+} from '../chats/chatAuthorization.service';
 import {
   announceChatDeletion,
   announceChatUpdate,

@@ -17,7 +17,11 @@ import type { AppContext } from '../../context';
 import type { Repositories } from '../../database/repositories';
 import { createPage, decodeCursor } from '../../pagination';
 import type { ChatUserPair } from '../chats/chatAccess.repository';
-import { lockExistingChat, requireChatAdmin, requireChatMember } from '../chats/chatAuthorization';
+import {
+  lockExistingChat,
+  requireChatAdmin,
+  requireChatMember,
+} from '../chats/chatAuthorization.service';
 import { announceJoin, announceMemberCount, announceRoleChange } from '../chats/chats.events';
 import { getChat } from '../chats/chats.service';
 import type { MemberRecord } from './memberships.repository';
