@@ -1,0 +1,42 @@
+import type { DmRequest } from '@samesky/contract';
+import {
+  useInfiniteQuery,
+  useQueryClient,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+import { cursorPagination, flattenPages } from '../../../shared/api/pagination';
+import { queryKeys } from '../../../shared/api/queryKeys';
+import { useSocketEvent } from '../../../shared/api/useSocketEvent';
+import { useHttp } from '../../../shared/session/AccountContext';
+import { fetchDmRequests } from '../services/dmRequestService';
+
+export function useDmRequests(): UseInfiniteQueryResult<DmRequest[]> {
+  const http = useHttp();
+  return useInfiniteQuery({
+    queryKey: queryKeys.dmRequests(),
+    queryFn: ({ pageParam }) => fetchDmRequests(http, pageParam),
+    ...cursorPagination,
+    select: flattenPages,
+    meta: { offlineCache: 'essential' },
+  });
+}
+
+/** Counts the loaded requests. The first page already holds more than a badge shows. */
+export function usePendingDmRequestCount(): number {
+  return useDmRequests().data?.length ?? 0;
+}
+
+export function useDmRequestEvents(): void {
+  const queryClient = useQueryClient();
+
+  async function refetchRequests(): Promise<void> {
+    // Invalidation alone would reuse a first fetch that started before the event.
+    await queryClient.cancelQueries({ queryKey: queryKeys.dmRequests() });
+    await queryClient.invalidateQueries({ queryKey: queryKeys.dmRequests() });
+  }
+
+  useSocketEvent('dm.request', refetchRequests);
+  useSocketEvent('dm.resolved', refetchRequests);
+  useSocketEvent('block.updated', refetchRequests);
+}
