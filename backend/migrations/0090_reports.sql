@@ -27,7 +27,7 @@ CREATE TABLE moderation_actions (
   id uuid PRIMARY KEY,
   kind text NOT NULL CHECK (kind IN (
     'removeMessage', 'removePost', 'removeChat', 'removeChannel', 'removeAvatar',
-    'removeUserContent', 'disconnectUser'
+    'removeUserContent', 'removeAccount', 'disconnectUser'
   )),
   target_id uuid NOT NULL,
   created_at timestamptz NOT NULL,

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { idSchema } from './common';
 import { multilineTextSchema } from './text';
 
-export const REPORT_REASON_MAX_LENGTH = 1000;
+const REPORT_REASON_MAX_LENGTH = 1000;
 
 export const blockParamsSchema = z.object({ userId: idSchema });
 
@@ -20,10 +20,18 @@ const reportTargetSchema = z.union(
 );
 export type ReportTarget = z.infer<typeof reportTargetSchema>;
 
-export const createReportRequestSchema = reportTargetSchema.and(
-  z.object({ reason: multilineTextSchema.min(1).max(REPORT_REASON_MAX_LENGTH) }),
-);
-export type CreateReportRequest = z.infer<typeof createReportRequestSchema>;
+/** Checks every id, because the union skips a target whose id is malformed. */
+const reportFieldsSchema = z.object({
+  reason: multilineTextSchema.min(1).max(REPORT_REASON_MAX_LENGTH),
+  messageId: idSchema.optional(),
+  postId: idSchema.optional(),
+  targetUserId: idSchema.optional(),
+  chatId: idSchema.optional(),
+  channelId: idSchema.optional(),
+});
+
+export const createReportRequestSchema = reportFieldsSchema.and(reportTargetSchema);
+export type CreateReportRequest = ReportTarget & { reason: string };
 
 export interface ModerationServerEvents {
   /** Sent to all devices of a user who blocked or unblocked `userId`. */

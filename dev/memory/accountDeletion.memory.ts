@@ -50,7 +50,8 @@ export function createMemoryAccountDeletionRepository(
       tables.channels.filter(channel => channel.ownerId === userId).map(channel => channel.id),
 
     async deleteUser(userId) {
-      remove(tables.users, user => user.id === userId);
+      const [user] = remove(tables.users, ({ id }) => id === userId);
+      remove(tables.notifications, row => row.type !== 'post' && row.sourceName === user?.username);
       remove(deletions, row => row.userId === userId);
       deleteDependentRows(tables, userId);
       clearReferences(tables, userId);

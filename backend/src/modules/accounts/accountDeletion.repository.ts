@@ -38,7 +38,13 @@ export function createAccountDeletionRepository(database: Database): AccountDele
     },
 
     async deleteUser(userId) {
-      await database.query('DELETE FROM users WHERE id = $1', [userId]);
+      // Other users' undelivered notifications name their sender without a foreign key.
+      await database.query(
+        `WITH deleted_user AS (DELETE FROM users WHERE id = $1 RETURNING username)
+         DELETE FROM notifications USING deleted_user
+         WHERE type <> 'post' AND source_name = deleted_user.username`,
+        [userId],
+      );
     },
   };
 }

@@ -1,4 +1,5 @@
 import { setUpTestBackend, STORES } from '../../../../test/backend/testBackend';
+import { uploadTestImage } from '../../../../test/factories/images';
 import { createTestUser } from '../../../../test/factories/users';
 
 describe.each(STORES)('accounts on %s', store => {
@@ -57,15 +58,65 @@ describe.each(STORES)('accounts on %s', store => {
   );
 
   it.each([
-    ['new_name', true],
-    ['SKY_FAN', false],
-    ['admin', false],
-    ['ab', false],
+    ['new_name', { available: true }],
+    ['SKY_FAN', { available: false }],
+    ['admin', { available: false, reason: 'reserved' }],
+    ['ab', { available: false, reason: 'malformed' }],
+    ['fuck_you', { available: false, reason: 'abusive' }],
   ])('reports the availability of %j as %j', async (username, expected) => {
     await createTestUser(backend, 'sky_fan');
 
     const response = await backend.anonymous.get(`/usernames/${username}/available`);
 
-    expect(response.body).toEqual({ available: expected });
+    expect(response.body).toEqual(expected);
+  });
+
+  it('rejects an abusive username', async () => {
+    const response = await backend.anonymous.post('/accounts', { username: 'Fuck_You' });
+
+    expect(response.body.error).toMatchObject({
+      code: 'ABUSIVE_TEXT',
+      details: [{ field: 'username' }],
+    });
+  });
+
+  it('changes only the fields that an update names', async () => {
+    const user = await createTestUser(backend);
+    const image = await uploadTestImage(user);
+    await user.patch('/me', { avatarImageId: image.id, profileShared: true });
+
+    const response = await user.patch('/me', { adultConfirmed: true });
+
+    expect(response.body).toMatchObject({
+      avatarUrl: image.thumbnailUrl,
+      profileShared: true,
+      adultConfirmed: true,
+    });
+  });
+
+  it('does not set the email through an update', async () => {
+    const user = await createTestUser(backend);
+
+    const response = await user.patch('/me', { email: 'mira@example.com', emailVerified: true });
+
+    expect(response.body).toMatchObject({ email: null, emailVerified: false });
+  });
+
+  it('deletes the files of a removed avatar', async () => {
+    const user = await createTestUser(backend);
+    await user.patch('/me', { avatarImageId: (await uploadTestImage(user)).id });
+
+    await user.patch('/me', { avatarImageId: null });
+
+    expect(backend.imageStore.files.size).toBe(0);
+  });
+
+  it("rejects another user's image as an avatar", async () => {
+    const user = await createTestUser(backend);
+    const image = await uploadTestImage(await createTestUser(backend));
+
+    const response = await user.patch('/me', { avatarImageId: image.id });
+
+    expect(response.body.error.code).toBe('IMAGE_NOT_FOUND');
   });
 });

@@ -5,8 +5,8 @@ import { z } from 'zod';
 import type { AppContext } from '../../context';
 import {
   listReports,
-  removeAvatar,
   removeContent,
+  removeUserData,
   resolveReport,
   showReport,
   suspendUser,
@@ -19,7 +19,7 @@ export const USAGE = `Usage: npm run moderate -- <command>
   show <report-id> [--save-image <file>]  Print a report with its evidence
   resolve <report-id>                     Close a report
   remove message|post|chat|channel <id>   Delete content for everyone
-  remove avatar <username>                Delete a user's avatar
+  remove avatar|account <username>        Delete a user's avatar, or the whole account
   suspend <username> [--remove-content]   Lock a user out; the option also deletes
                                           their messages, channels and avatar
   unsuspend <username>                    End a suspension
@@ -39,7 +39,7 @@ const positionalsSchema = z.union([
   z.tuple([z.enum(['show', 'resolve', 'suspend', 'unsuspend']), z.string()]),
   z.tuple([
     z.literal('remove'),
-    z.enum(['message', 'post', 'chat', 'channel', 'avatar']),
+    z.enum(['message', 'post', 'chat', 'channel', 'avatar', 'account']),
     z.string(),
   ]),
 ]);
@@ -77,8 +77,10 @@ export function parseCommand(commandArguments: string[]): Command | null {
       return context => resolveReport(context, words[1]);
     case 'remove': {
       const [, kind, target] = words;
-      return context =>
-        kind === 'avatar' ? removeAvatar(context, target) : removeContent(context, kind, target);
+      if (kind === 'avatar' || kind === 'account') {
+        return context => removeUserData(context, kind, target);
+      }
+      return context => removeContent(context, kind, target);
     }
     case 'suspend':
       return context =>

@@ -7,6 +7,7 @@ export type ModerationActionKind =
   | 'removeChannel'
   | 'removeAvatar'
   | 'removeUserContent'
+  | 'removeAccount'
   | 'disconnectUser';
 
 export interface ModerationAction {

@@ -5,7 +5,7 @@ import { delay } from 'es-toolkit';
 
 import type { AppContext } from '../../context';
 import { disconnectRoom, getUserRoom } from '../../realtime/rooms';
-import { eraseUserContent } from '../accounts/accountDeletion.service';
+import { deleteAccount, eraseUserContent } from '../accounts/accountDeletion.service';
 import { deleteChannelWithPosts } from '../channels/channelDeletion.service';
 import { deleteChatForEveryone } from '../chats/chatDeletion.service';
 import { purgeReleasedImages } from '../images/images.service';
@@ -45,6 +45,7 @@ const ACTION_HANDLERS: Record<ModerationActionKind, ActionHandler> = {
   removeChannel: deleteChannelWithPosts,
   removeAvatar,
   removeUserContent,
+  removeAccount: deleteAccount,
   disconnectUser,
 };
 

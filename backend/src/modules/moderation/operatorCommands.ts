@@ -11,14 +11,16 @@ import type { ReportView } from './reports.repository';
 
 // Each command resolves to the text that the tool prints.
 
-const UNFINISHED_NOTE = 'A server is still working on it.';
-
 const REMOVALS = {
   message: { finderName: 'findMessageContent', actionKind: 'removeMessage' },
   post: { finderName: 'findPostContent', actionKind: 'removePost' },
   chat: { finderName: 'findChatContent', actionKind: 'removeChat' },
   channel: { finderName: 'findChannelContent', actionKind: 'removeChannel' },
 } as const;
+
+function formatRemoval(target: string, isFinished: boolean): string {
+  return isFinished ? `Removed ${target}.` : `A server is still removing ${target}.`;
+}
 
 function parseId(input: string): string {
   const { data: id } = idSchema.safeParse(input);
@@ -86,15 +88,21 @@ export async function removeContent(
     throw new AppError('INVALID_INPUT', `No ${kind} has the id ${id}`);
   }
   const isFinished = await dispatchAction(context, actionKind, id);
-  return isFinished ? `Removed ${kind} ${id}.` : `Removing ${kind} ${id}. ${UNFINISHED_NOTE}`;
+  return formatRemoval(`${kind} ${id}`, isFinished);
 }
 
-export async function removeAvatar(context: AppContext, input: string): Promise<string> {
+export async function removeUserData(
+  context: AppContext,
+  kind: 'avatar' | 'account',
+  input: string,
+): Promise<string> {
   const { id, username } = await requireUserByName(context, input);
-  const isFinished = await dispatchAction(context, 'removeAvatar', id);
-  return isFinished
-    ? `Removed the avatar of @${username}.`
-    : `Removing the avatar. ${UNFINISHED_NOTE}`;
+  const isFinished = await dispatchAction(
+    context,
+    kind === 'avatar' ? 'removeAvatar' : 'removeAccount',
+    id,
+  );
+  return formatRemoval(`the ${kind} of @${username}`, isFinished);
 }
 
 export async function suspendUser(
@@ -108,10 +116,7 @@ export async function suspendUser(
   if (!removesContent) return `Suspended @${username}.`;
 
   const isFinished = await dispatchAction(context, 'removeUserContent', id);
-  const outcome = isFinished
-    ? 'Removed their content.'
-    : `Removing their content. ${UNFINISHED_NOTE}`;
-  return `Suspended @${username}. ${outcome}`;
+  return `Suspended @${username}. ${formatRemoval('their content', isFinished)}`;
 }
 
 export async function unsuspendUser(context: AppContext, input: string): Promise<string> {

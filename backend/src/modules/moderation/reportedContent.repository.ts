@@ -9,7 +9,7 @@ export interface ContentRecord {
 }
 
 /** Whoever can read the chat `chatId` can read this content. For a post, that is its discussion. */
-export interface ChatContentRecord extends ContentRecord {
+interface ChatContentRecord extends ContentRecord {
   chatId: string;
 }
 

@@ -8,7 +8,7 @@ import type { AppContext } from '../../context';
 import { requireUser } from '../accounts/accounts.service';
 import { requireReadableChannel } from '../channels/channelAccess.service';
 import type { ChatAccess } from '../chats/chatAccess.repository';
-import { requireChatAccess } from '../chats/chatAccess.service';
+import { canReadChat } from '../chats/chatAccess.service';
 import { readImage } from '../images/images.service';
 import { endMatchBetween } from '../selfie/selfieMatch.service';
 import type { ContentRecord } from './reportedContent.repository';
@@ -27,17 +27,14 @@ interface ReportSubject extends Pick<
   imageId: string | null;
 }
 
+/** Returns null unless the user can read the chat. */
 async function findChatAccess(
-  context: AppContext,
+  { repositories }: AppContext,
   userId: string,
   chatId: string,
 ): Promise<ChatAccess | null> {
-  try {
-    return await requireChatAccess(context.repositories, userId, chatId);
-  } catch (error) {
-    if (error instanceof AppError) return null;
-    throw error;
-  }
+  const accessList = await repositories.chatAccess.listAccess([{ chatId, userId }]);
+  return accessList.find(canReadChat) ?? null;
 }
 
 /** Oldest first. A null `senderId` selects every sender. */
