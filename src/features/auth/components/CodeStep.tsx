@@ -84,19 +84,20 @@ export function CodeStep({ email, onChangeEmail, onVerified }: CodeStepProps): R
         onChangeCode={handleChangeCode}
         onSubmit={() => submitCode(code)}
       />
-      <View className="-mx-3 -mt-3 flex-row flex-wrap justify-between">
-        <Button
-          label={
-            remainingSeconds > 0
-              ? t('code.resendCountdown', { count: remainingSeconds })
-              : t('code.resend')
-          }
-          variant="plain"
-          size="small"
-          isDisabled={remainingSeconds > 0}
-          isLoading={codeRequest.isPending}
-          onPress={resendCode}
-        />
+      <View className="-mx-3 -mt-3 flex-row flex-wrap items-center justify-between">
+        {remainingSeconds > 0 ? (
+          <Text tone="muted" className="px-4">
+            {t('code.resendCountdown', { count: remainingSeconds })}
+          </Text>
+        ) : (
+          <Button
+            label={t('code.resend')}
+            variant="plain"
+            size="small"
+            isLoading={codeRequest.isPending}
+            onPress={resendCode}
+          />
+        )}
         <Button
           label={t('code.changeEmail')}
           variant="plain"

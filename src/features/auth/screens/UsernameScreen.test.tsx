@@ -32,6 +32,21 @@ it('refuses a reserved word', async () => {
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
 });
 
+it('names the cause for an abusive username', async () => {
+  await enterUsername('fuck_you');
+
+  expect(await screen.findByText("Please choose words that aren't offensive")).toBeOnTheScreen();
+});
+
+it.each(['Community rules', 'Privacy'])('links to the support address through "%s"', async page => {
+  const device = await enterUsername('');
+  await pressButton(page);
+
+  await pressButton('Contact support');
+
+  expect(device.links.openedUrls).toEqual([`mailto:${backend.context.config.supportEmail}`]);
+});
+
 it('keeps the username when the request fails', async () => {
   const device = await enterUsername('sky_fan');
   await device.setOnline(false);

@@ -51,8 +51,8 @@ export function useBlockActions({ id, username }: PublicUser): BlockActions {
 
   async function blockUser(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: t('block.title', { username }),
-      message: t('block.message'),
+      title: t('block.title'),
+      message: t('block.message', { username }),
       confirmLabel: t('block.confirm'),
       isDestructive: true,
     });

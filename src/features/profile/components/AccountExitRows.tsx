@@ -43,14 +43,14 @@ export function SignOutRow({ email }: { email: string | null }): ReactElement {
   );
 }
 
-export function DeleteAccountRow({ username }: { username: string }): ReactElement {
+export function DeleteAccountRow(): ReactElement {
   const { t } = useTranslation('profile');
   const deletion = useAccountDeletion();
 
   async function confirmDeletion(): Promise<void> {
     if (deletion.isPending) return;
     const isConfirmed = await requestConfirmation({
-      title: t('deletion.title', { username }),
+      title: t('deletion.title'),
       message: t('deletion.message'),
       confirmLabel: t('deletion.confirm'),
       isDestructive: true,

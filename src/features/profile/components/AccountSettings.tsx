@@ -69,7 +69,7 @@ export function AccountSettings({ user }: { user: User }): ReactElement {
         </Card>
         <Card className="p-1">
           <SignOutRow email={user.email} />
-          <DeleteAccountRow username={user.username} />
+          <DeleteAccountRow />
         </Card>
       </View>
     </View>

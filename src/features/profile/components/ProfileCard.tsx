@@ -6,6 +6,9 @@ import { SunsetScene } from '../../../shared/illustrations/SunsetScene';
 
 export const PROFILE_AVATAR_SIZE = 84;
 
+/** A longer username would wrap in the middle of a word on a narrow screen. */
+const HEADLINE_MAX_LENGTH = 15;
+
 interface ProfileCardProps {
   /** `PROFILE_AVATAR_SIZE` points wide. */
   avatar: ReactNode;
@@ -32,7 +35,10 @@ export function ProfileCard({
       <View className="-mt-12 gap-3 px-4 pb-4">
         <View>
           <View className="-ml-1 mb-1 self-start rounded-full bg-raised p-1">{avatar}</View>
-          <Text role="heading" variant="headline">
+          <Text
+            role="heading"
+            variant={username.length > HEADLINE_MAX_LENGTH ? 'section' : 'headline'}
+          >
             {username}
           </Text>
           <Text variant="meta" tone="muted">
