@@ -23,8 +23,8 @@ RETURN ARRAY(
     generate_series(1, char_length(form) + 1) AS deleted_index
 );
 
--- The vocabulary of public names and labels, from which a mistyped word is corrected.
-CREATE TABLE search_words (word text PRIMARY KEY);
+-- The vocabulary of public names and labels, from which typed words are completed and corrected.
+CREATE TABLE search_words (word text COLLATE "C" PRIMARY KEY);
 CREATE INDEX search_words_typo_index ON search_words USING gin (list_typo_keys(word))
   WITH (fastupdate = off);
 CREATE INDEX search_words_infix_index ON search_words USING gin (word gin_trgm_ops)
@@ -42,17 +42,33 @@ BEGIN ATOMIC
   LIMIT 20;
 END;
 
--- Requires each word of input, or one of its corrections, as a prefix. Null if input has no words.
+-- The text form of a tsvector quotes a word as tsquery expects.
+CREATE FUNCTION quote_lexeme(word text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
+RETURN array_to_tsvector(ARRAY[word])::text;
+
+-- A tsquery expression for the words that start with prefix. It lists them if they are few: a GIN
+-- index skips through the rows of a frequent word, but reads every row of a ":*" pattern.
+CREATE FUNCTION expand_prefix(prefix text) RETURNS text LANGUAGE sql STABLE STRICT
+RETURN (
+  SELECT CASE
+    WHEN count(*) BETWEEN 1 AND 20 THEN string_agg(quote_lexeme(word), ' | ')
+    ELSE quote_lexeme(prefix) || ':*'
+  END
+  FROM (
+    SELECT word FROM search_words WHERE word BETWEEN prefix AND prefix || U&'\+10FFFF'
+    ORDER BY word LIMIT 21
+  ) AS completions
+);
+
+-- Requires a completion or a correction of each word of input. Null if input has no words.
 CREATE FUNCTION build_search_query(input text, allows_typos boolean) RETURNS tsquery
 LANGUAGE sql STABLE STRICT
 RETURN (
-  SELECT string_agg('(' || alternatives || ')', ' & ')::tsquery
-  FROM unnest(split_words(input)) AS typed_word,
+  SELECT string_agg('(' || concat_ws(' | ', completions, corrections) || ')', ' & ')::tsquery
+  FROM (SELECT DISTINCT unnest(split_words(input))) AS typed_words (typed_word),
+    expand_prefix(typed_word) AS completions,
     LATERAL (
-      -- The text form of a tsvector quotes a word as tsquery expects.
-      SELECT string_agg(array_to_tsvector(ARRAY[word])::text || ':*', ' | ') AS alternatives
-      FROM (
-        SELECT typed_word UNION SELECT list_corrections(typed_word) WHERE allows_typos
-      ) AS spellings (word)
-    ) AS term
+      SELECT string_agg(quote_lexeme(word), ' | ') AS corrections
+      FROM list_corrections(typed_word) AS word WHERE allows_typos
+    ) AS corrected
 );

@@ -31,9 +31,12 @@ CREATE INDEX listings_activity_index ON listings (kind, messages_24h, member_cou
 CREATE INDEX listings_position_index ON listings (kind, lat, lng)
   INCLUDE (messages_24h, member_count, id) WHERE lat IS NOT NULL;
 CREATE INDEX listings_name_index ON listings (folded_name, kind, member_count, id);
-CREATE INDEX listings_words_index ON listings USING gin (words) WITH (fastupdate = off);
+CREATE INDEX listings_chat_words_index ON listings USING gin (words) WITH (fastupdate = off)
+  WHERE kind = 'chat';
+CREATE INDEX listings_channel_words_index ON listings USING gin (words) WITH (fastupdate = off)
+  WHERE kind = 'channel';
 
--- A key for each subset of labels, whatever their order. The empty subset's key is ''.
+-- A key for each subset of labels: its labels in sorted order, each followed by a line break.
 CREATE FUNCTION list_label_sets(labels text[]) RETURNS SETOF text
 LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE STRICT ROWS 8 AS $$
 DECLARE
@@ -41,7 +44,7 @@ DECLARE
   label_set text;
   label text;
 BEGIN
-  FOR label IN SELECT unnest(labels) COLLATE "C" ORDER BY 1 LOOP
+  FOR label IN SELECT DISTINCT unnest(labels) COLLATE "C" ORDER BY 1 LOOP
     FOREACH label_set IN ARRAY label_sets LOOP
       label_sets := label_sets || (label_set || label || E'\n');
     END LOOP;

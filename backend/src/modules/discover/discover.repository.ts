@@ -7,8 +7,8 @@ import {
   getViewerValues,
   LISTING_COLUMNS,
   LISTING_TABLES,
-  selectTopIds,
-  selectTopMatchingIds,
+  selectTopRows,
+  selectTopMatches,
   type ListingKind,
   type ListingRecord,
   type Ranking,
@@ -68,10 +68,10 @@ const ACTIVITY_RANKING: Ranking = { ...SIZE_RANKING, columns: ['messages_24h', '
 const SIZE_ORDER = getRankingOrder(['"memberCount"']);
 const ACTIVITY_ORDER = getRankingOrder(['"messages24h"', '"memberCount"']);
 
-function selectListings(idQuery: string, order: string): string {
+function selectListings(rowQuery: string, order: string): string {
   return `
     SELECT ${LISTING_COLUMNS} FROM ${LISTING_TABLES}
-    WHERE listings.id = ANY (ARRAY(${idQuery}))
+    WHERE listings.id = ANY (ARRAY(SELECT id FROM (${rowQuery}) AS top_rows))
     ORDER BY ${order} LIMIT $5`;
 }
 
@@ -79,15 +79,15 @@ export function createDiscoverRepository(database: Database): DiscoverRepository
   return {
     async listPopular(viewer, kind, limit) {
       const { rows } = await database.query<ListingRecord>(
-        selectListings(selectTopIds(ACTIVITY_RANKING), ACTIVITY_ORDER),
+        selectListings(selectTopRows(ACTIVITY_RANKING), ACTIVITY_ORDER),
         [...getViewerValues(viewer), kind, limit],
       );
       return rows;
     },
 
     async listNearby(viewer, kind, limit) {
-      const ids = selectTopMatchingIds(ACTIVITY_RANKING, createRadiusFilter(DISCOVER_RADIUS_KM));
-      const { rows } = await database.query<ListingRecord>(selectListings(ids, ACTIVITY_ORDER), [
+      const nearby = selectTopMatches(ACTIVITY_RANKING, createRadiusFilter(DISCOVER_RADIUS_KM));
+      const { rows } = await database.query<ListingRecord>(selectListings(nearby, ACTIVITY_ORDER), [
         ...getViewerValues(viewer),
         kind,
         limit,
@@ -98,26 +98,29 @@ export function createDiscoverRepository(database: Database): DiscoverRepository
     async listChannelsAfter(viewer, { memberCount, id }, limit) {
       const scope = 'kind = $4 AND (member_count, id) < ($6, $7)';
       const { rows } = await database.query<ListingRecord>(
-        selectListings(selectTopIds({ ...SIZE_RANKING, scope }), SIZE_ORDER),
+        selectListings(selectTopRows({ ...SIZE_RANKING, scope }), SIZE_ORDER),
         [...getViewerValues(viewer), 'channel', limit, memberCount, id],
       );
       return rows;
     },
 
     async listMatches(viewer, kind, { text, label, allowsTypos }, limit) {
-      const nameMatchIds = selectTopIds({
+      const nameMatches = selectTopRows({
         ...SIZE_RANKING,
         scope: 'kind = $4 AND folded_name = fold_text($6)',
       });
-      const wordMatchIds = selectTopMatchingIds(SIZE_RANKING, {
-        condition: `words @@ (
-          SELECT CASE WHEN typed = label THEN typed ELSE typed || label END
-          FROM build_search_query($6, $8) AS typed, build_search_query($7, $8) AS label
-        )`,
+      const wordMatches = selectTopMatches(SIZE_RANKING, {
+        condition: 'words @@ (SELECT query FROM search)',
       });
       const { rows } = await database.query<ListingRecord>(
         selectListings(
-          `(${nameMatchIds}) UNION (${wordMatchIds})`,
+          `WITH search AS MATERIALIZED (
+             SELECT CASE
+               WHEN split_words($6) = split_words($7) THEN build_search_query($6, $8)
+               ELSE build_search_query($6, $8) || build_search_query($7, false)
+             END AS query
+           )
+           (${nameMatches}) UNION (${wordMatches})`,
           `listings.folded_name = fold_text($6) DESC, ${SIZE_ORDER}`,
         ),
         [...getViewerValues(viewer), kind, limit, text, label, allowsTypos],
@@ -152,12 +155,13 @@ export function createDiscoverRepository(database: Database): DiscoverRepository
     },
 
     async deleteUnusedSearchWords() {
+      const usedWords = 'SELECT unnest(tsvector_to_array(words)) FROM listings';
       await database.query(
-        `DELETE FROM search_words WHERE word IN (
-           SELECT word FROM search_words
-           EXCEPT
-           SELECT unnest(tsvector_to_array(words)) FROM listings
-         )`,
+        `DELETE FROM search_words WHERE word IN (TABLE search_words EXCEPT ${usedWords})`,
+      );
+      // Restores any word that a new listing started to use during the deletion.
+      await database.query(
+        `INSERT INTO search_words ${usedWords} EXCEPT TABLE search_words ON CONFLICT DO NOTHING`,
       );
     },
   };

@@ -81,10 +81,10 @@ export function getRankingOrder(columns: string[]): string {
   return [...columns, 'id'].map(column => `${column} DESC`).join(', ');
 }
 
-/** Selects the ids of the best rows. */
-export function selectTopIds({ table, scope, columns, limit }: Ranking): string {
+/** Selects `id` and the ranking's columns of the best rows. */
+export function selectTopRows({ table, scope, columns, limit }: Ranking): string {
   return `
-    SELECT id FROM ${table} WHERE ${scope} AND ${IS_NOT_BANNED}
+    SELECT id, ${columns.join(', ')} FROM ${table} WHERE ${scope} AND ${IS_NOT_BANNED}
     ORDER BY ${getRankingOrder(columns)} LIMIT ${limit}`;
 }
 
@@ -94,34 +94,35 @@ interface RowFilter {
   indexJoin?: string;
 }
 
-/** At a million rows, either branch of `selectTopMatchingIds` then reads a few thousand. */
-const LEADING_ROW_COUNT = 8000;
+/** At a million rows, either branch of `selectTopMatches` then reads a few thousand. */
+export const LEADING_ROW_COUNT = 4000;
 
 /**
- * Selects the ids of the best rows that pass a filter. The leading rows of the ranking hold enough
+ * As `selectTopRows`, for the rows that pass a filter. The leading rows of the ranking hold enough
  * matches of a common filter (a large city, a frequent word). Otherwise the filter is rare, and
  * its own index returns all matches for sorting. Both branches are exact. `OFFSET 0` keeps the
  * planner from scanning the whole ranking in the second.
  */
-export function selectTopMatchingIds(
+export function selectTopMatches(
   { table, scope, columns, limit }: Ranking,
   { condition, indexJoin = '' }: RowFilter,
 ): string {
+  const selectList = `id, ${columns.join(', ')}`;
   const order = getRankingOrder(columns);
   return `
     WITH leading_matches AS (
-      SELECT id
+      SELECT ${selectList}
       FROM (
         SELECT * FROM ${table} WHERE ${scope} ORDER BY ${order} LIMIT ${LEADING_ROW_COUNT}
       ) AS leading_rows
       WHERE ${condition} AND ${IS_NOT_BANNED}
       ORDER BY ${order} LIMIT ${limit}
     )
-    SELECT id FROM leading_matches
+    SELECT * FROM leading_matches
     UNION (
-      SELECT id
+      SELECT *
       FROM (
-        SELECT id, ${columns.join(', ')} FROM ${table} ${indexJoin}
+        SELECT ${selectList} FROM ${table} ${indexJoin}
         WHERE ${scope} AND ${condition} AND ${IS_NOT_BANNED} OFFSET 0
       ) AS all_matches
       WHERE (SELECT count(*) FROM leading_matches) < ${limit}

@@ -6,8 +6,8 @@ import {
   getViewerValues,
   LISTING_COLUMNS,
   LISTING_TABLES,
-  selectTopIds,
-  selectTopMatchingIds,
+  selectTopRows,
+  selectTopMatches,
   type ListingRecord,
   type Ranking,
   type Viewer,
@@ -23,10 +23,15 @@ export interface SuggestionCandidate extends ListingRecord {
 
 export interface SuggestionRepository {
   /**
-   * Returns listings that share a label or are nearby, by descending score. They include the best
-   * `limit` of each of these groups: label matches, nearby label matches, and nearby listings.
+   * Returns listings that share a label or are nearby, by descending score. They include the first
+   * `totalCount` when label matches rank before others, and the best `nearbyMatchCount` nearby
+   * label matches.
    */
-  listCandidates(viewer: Viewer, labels: string[], limit: number): Promise<SuggestionCandidate[]>;
+  listCandidates(
+    viewer: Viewer,
+    labels: string[],
+    counts: { totalCount: number; nearbyMatchCount: number },
+  ): Promise<SuggestionCandidate[]>;
 }
 
 const LABEL_SET_RANKING: Ranking = {
@@ -38,46 +43,40 @@ const LABEL_SET_RANKING: Ranking = {
 
 /**
  * Scores only the largest listings of each subset of the labels, anywhere and nearby. That is
- * exact: any other listing is outscored by `limit` listings that share at least the same labels,
- * have at least as many members, and are nearby if it is.
+ * exact: a listing that is missing from the list for its true subset and distance is outscored by
+ * the whole of that list, so neither it nor a lower score that it has from another list is selected.
  */
 const CANDIDATE_QUERY = `
-  WITH candidates AS MATERIALIZED (
-    SELECT id, member_count,
-      ARRAY(SELECT label FROM unnest($4::text[]) AS label WHERE label = ANY (labels)) AS shared_labels,
-      (get_distance_km(lat, lng, $2, $3) <= ${SUGGESTION_RADIUS_KM}) IS TRUE AS is_nearby
-    FROM listings
-    WHERE id = ANY (ARRAY(
-      SELECT id FROM list_label_sets($4) AS shared_set,
-        LATERAL (${selectTopIds(LABEL_SET_RANKING)}) AS largest
-      WHERE shared_set <> ''
-      UNION ALL
-      SELECT id FROM list_label_sets($4) AS shared_set,
-        LATERAL (
-          ${selectTopMatchingIds(LABEL_SET_RANKING, createRadiusFilter(SUGGESTION_RADIUS_KM))}
-        ) AS largest_nearby
-      WHERE $2 IS NOT NULL
-    ))
-  ), ranked AS (
-    SELECT id, shared_labels, is_nearby, score,
-      row_number() OVER (
-        PARTITION BY shared_labels = '{}', is_nearby ORDER BY score DESC, id DESC
-      ) AS group_rank
-    FROM candidates,
+  WITH candidates AS (
+    SELECT *, false AS is_nearby
+    FROM list_label_sets($4) AS shared_set, LATERAL (${selectTopRows(LABEL_SET_RANKING)}) AS largest
+    WHERE shared_set <> ''
+    UNION ALL
+    SELECT *, true
+    FROM list_label_sets($4) AS shared_set,
       LATERAL (
-        SELECT cardinality(shared_labels) * 2 + is_nearby::integer + log(member_count + 1) AS score
-      ) AS scored
+        ${selectTopMatches(LABEL_SET_RANKING, createRadiusFilter(SUGGESTION_RADIUS_KM))}
+      ) AS largest_nearby
+    WHERE $2 IS NOT NULL
+  ), scored AS (
+    SELECT DISTINCT ON (id) id, shared_labels, is_nearby, shared_set <> '' AS is_match,
+      cardinality(shared_labels) * 2 + is_nearby::integer + log(member_count + 1) AS score
+    FROM candidates, array_remove(string_to_array(shared_set, E'\\n'), '') AS shared_labels
+    ORDER BY id, score DESC
+  ), selected AS (
+    (SELECT * FROM scored ORDER BY is_match DESC, score DESC, id DESC LIMIT $5)
+    UNION
+    (SELECT * FROM scored WHERE is_match AND is_nearby ORDER BY score DESC, id DESC LIMIT $6)
   )
-  SELECT listing.*, shared_labels AS "sharedLabels", is_nearby AS "isNearby", score
-  FROM ranked,
-    LATERAL (SELECT ${LISTING_COLUMNS} FROM ${LISTING_TABLES} WHERE listings.id = ranked.id) AS listing
-  WHERE group_rank <= $5
-  ORDER BY score DESC, "distanceKm", listing.id DESC`;
+  SELECT ${LISTING_COLUMNS}, is_nearby AS "isNearby", score,
+    ARRAY(SELECT label FROM unnest($4) AS label WHERE label = ANY (shared_labels)) AS "sharedLabels"
+  FROM ${LISTING_TABLES} JOIN selected ON selected.id = listings.id
+  ORDER BY score DESC, "distanceKm", listings.id DESC`;
 
 export function createSuggestionRepository(database: Database): SuggestionRepository {
   return {
-    async listCandidates(viewer, labels, limit) {
-      const values = [...getViewerValues(viewer), labels, limit];
+    async listCandidates(viewer, labels, { totalCount, nearbyMatchCount }) {
+      const values = [...getViewerValues(viewer), labels, totalCount, nearbyMatchCount];
       const { rows } = await database.query<SuggestionCandidate>(CANDIDATE_QUERY, values);
       return rows;
     },

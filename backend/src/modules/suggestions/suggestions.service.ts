@@ -30,7 +30,7 @@ export async function listSuggestions(
   const candidates = await context.repositories.suggestions.listCandidates(
     { userId, lat, lng },
     labels,
-    SUGGESTION_COUNT,
+    { totalCount: SUGGESTION_COUNT, nearbyMatchCount: RESERVED_NEARBY_MATCH_COUNT },
   );
   const activeSince = subMinutes(context.clock.now(), ACTIVE_WINDOW_MINUTES);
   return {
