@@ -24,7 +24,7 @@ export function ChannelRow({ channel, showsKind = false }: ChannelRowProps): Rea
   return (
     <ListingRow
       listing={channel}
-      cover={<ChannelCover channel={channel} />}
+      renderCover={size => <ChannelCover channel={channel} size={size} />}
       details={showsKind ? [t('row.channel'), followerCount] : [followerCount]}
       footer={
         channel.description !== '' && (

@@ -23,7 +23,7 @@ export function ChatRow({ chat, activityText }: ChatRowProps): ReactElement {
   return (
     <ListingRow
       listing={chat}
-      cover={<ChatCover chat={chat} />}
+      renderCover={size => <ChatCover chat={chat} size={size} />}
       details={[t('common:memberCount', { count: chat.memberCount })]}
       footer={
         <View className="flex-row flex-wrap gap-x-2">
@@ -35,7 +35,7 @@ export function ChatRow({ chat, activityText }: ChatRowProps): ReactElement {
           {activityText !== null && (
             <View className="max-w-full flex-row items-center gap-1.5">
               <View className="h-2 w-2 rounded-full bg-live" />
-              <Text variant="meta" tone="live" numberOfLines={1} className="shrink">
+              <Text variant="meta" tone="live" className="shrink">
                 {activityText}
               </Text>
             </View>

@@ -35,7 +35,7 @@ export function DrawnChatMap({
 
   return (
     <View
-      testID="drawn-map"
+      testID="drawnMap"
       className="flex-1 items-center justify-center"
       onLayout={event => setSize(event.nativeEvent.layout)}
     >
