@@ -20,7 +20,7 @@ export interface UserRecord extends PublicUserRecord {
   createdAt: Date;
 }
 
-export type NewUser = Pick<UserRecord, 'id' | 'username' | 'createdAt'>;
+type NewUser = Pick<UserRecord, 'id' | 'username' | 'createdAt'>;
 
 export interface AccountRepository {
   /** Returns null if the username is taken. */

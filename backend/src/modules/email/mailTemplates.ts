@@ -13,7 +13,7 @@ interface MailContent {
   footnote: string;
 }
 
-/** Mail clients ignore style sheets and most layout rules, so this is a table with inline styles. */
+/** Mail clients ignore most style sheets, so this is a table with inline styles. */
 function renderHtml({ heading, introduction, code, footnote }: MailContent): string {
   const codeBlock = code
     ? `<p style="margin:24px 0 0;padding:20px 0;border-radius:16px;background:#080c2a;text-align:center;font-size:36px;line-height:40px;font-weight:700;letter-spacing:8px;color:#ffffff">${escape(code)}</p>`

@@ -10,7 +10,7 @@ import {
 
 import { AppError } from '../../appError';
 
-/** These also occur inside ordinary words and names ("cockpit", "Georgy"), so only a whole word counts. */
+/** These also occur inside ordinary words ("cockpit", "Georgy"), so only a whole word counts. */
 const WHOLE_WORD_TERMS = new Set([
   ...['anal', 'anus', 'arse', 'ass', 'boob', 'chink', 'cock', 'cuck', 'cum', 'dick'],
   ...['dyke', 'fag', 'incest', 'kike', 'negro', 'orgy', 'penis', 'piss', 'pussy'],

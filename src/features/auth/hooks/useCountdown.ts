@@ -5,7 +5,7 @@ interface Countdown {
   restartCountdown(): void;
 }
 
-/** Starts on mount. It counts towards a deadline, because timers pause while the app is in the background. */
+/** Starts on mount. It counts towards a deadline, because timers pause in the background. */
 export function useCountdown(durationSeconds: number): Countdown {
   const [deadlineMs, setDeadlineMs] = useState(() => Date.now() + durationSeconds * 1000);
   const [remainingSeconds, setRemainingSeconds] = useState(durationSeconds);

@@ -23,7 +23,7 @@ const useUserSheetStore = create<{ sheetProps: UserSheetProps | null }>(() => ({
   sheetProps: null,
 }));
 
-/** The author sheet: profile, request a DM, block, report. A report takes its evidence from `chatId`. */
+/** The author sheet: profile, request a DM, block, report. `chatId` supplies a report's evidence. */
 export function openUserSheet(user: PublicUser, chatId?: string): void {
   useUserSheetStore.setState({ sheetProps: { user, chatId } });
 }
@@ -40,9 +40,9 @@ function closeAndRun(action: () => void): void {
 function UserHeading({ user, note }: { user: PublicUser; note?: string }): ReactElement {
   return (
     <View className="flex-row items-center gap-3.5 px-4 pb-3">
-      <Avatar user={user} size={56} />
+      <Avatar user={user} />
       <View className="flex-1">
-        <Text role="heading" variant="section">
+        <Text role="heading" variant="row">
           {user.username}
         </Text>
         {note ? (
