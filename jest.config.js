@@ -1,3 +1,6 @@
+// Far from UTC, so that tests tell a local day from a UTC day on any machine.
+process.env.TZ = 'Pacific/Auckland';
+
 const UNTRANSPILED_PACKAGES = [
   '@gorhom',
   '@notifee',

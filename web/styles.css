@@ -33,3 +33,9 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* The stack hides a covered screen with `display: none`, in which a list loses its scroll position. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
