@@ -20,9 +20,6 @@ function createPostView(tables: MemoryTables, post: PostRecord, userId: string |
       ),
   );
   const read = tables.discussionReads.find(row => row.chatId === chatId && row.userId === userId);
-  const isOwner = tables.channels.some(
-    ({ id, ownerId }) => id === post.channelId && ownerId === userId,
-  );
   const unreadComments = comments.filter(
     ({ parentId, senderId, sequence }) =>
       parentId === null && senderId !== userId && sequence > (read?.lastReadSequence ?? 0),
@@ -35,8 +32,7 @@ function createPostView(tables: MemoryTables, post: PostRecord, userId: string |
     recentCommenters: uniq(comments.map(comment => comment.senderId).reverse())
       .slice(0, RECENT_COMMENTER_COUNT)
       .flatMap(senderId => copyRow(tables.users.find(({ id }) => id === senderId)) ?? []),
-    unreadCommentCount:
-      isOwner || read ? Math.min(unreadComments.length, UNREAD_COMMENT_COUNT_LIMIT) : null,
+    unreadCommentCount: read ? Math.min(unreadComments.length, UNREAD_COMMENT_COUNT_LIMIT) : null,
   };
 }
 
@@ -57,6 +53,11 @@ export function createMemoryPostRepository(tables: MemoryTables): PostRepository
         sequence: channel.lastSequence,
         isPinned: false,
         editedAt: null,
+      });
+      tables.discussionReads.push({
+        chatId: post.discussionChatId,
+        userId: channel.ownerId,
+        lastReadSequence: 0,
       });
       markImageAttached(tables, post.imageId);
     },

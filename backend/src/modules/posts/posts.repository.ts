@@ -35,7 +35,7 @@ export interface PostView extends PostRecord {
 }
 
 export interface PostRepository {
-  /** Assigns the channel's next sequence number. */
+  /** Assigns the channel's next sequence number, and gives the owner a discussion read cursor. */
   insertPost(post: NewPost): Promise<void>;
   /** With `userId` null, the view is that of a reader who has no blocks and has not commented. */
   findPostView(postId: string, userId: string | null): Promise<PostView | null>;
@@ -81,15 +81,14 @@ const SELECT_POST_VIEWS = `
       ORDER BY max(recent.sequence) DESC
       LIMIT ${RECENT_COMMENTER_COUNT}
     ) AS "recentCommenters",
-    CASE WHEN channels.owner_id = $1 OR discussion_reads.user_id IS NOT NULL THEN (
+    CASE WHEN discussion_reads.user_id IS NOT NULL THEN (
       SELECT count(*)::integer FROM (
         ${VISIBLE_COMMENTS} AND parent_id IS NULL AND sender_id <> $1
-          AND sequence > coalesce(discussion_reads.last_read_sequence, 0)
+          AND sequence > discussion_reads.last_read_sequence
         ORDER BY sequence LIMIT ${UNREAD_COMMENT_COUNT_LIMIT}
       ) AS unread_comments
     ) END AS "unreadCommentCount"
   FROM posts
-  JOIN channels ON channels.id = posts.channel_id
   JOIN chats ON chats.id = posts.discussion_chat_id
   LEFT JOIN discussion_reads
     ON discussion_reads.chat_id = posts.discussion_chat_id AND discussion_reads.user_id = $1`;
@@ -101,7 +100,10 @@ export function createPostRepository(database: Database): PostRepository {
         `WITH channel AS (
            UPDATE channels SET last_sequence = last_sequence + 1, last_activity_at = $7
            WHERE id = $2
-           RETURNING last_sequence
+           RETURNING owner_id, last_sequence
+         ), owner_cursor AS (
+           INSERT INTO discussion_reads (chat_id, user_id, last_read_sequence)
+           SELECT $6, owner_id, 0 FROM channel
          )
          INSERT INTO posts (id, channel_id, sequence, client_post_id, text, image_id,
            discussion_chat_id, created_at)

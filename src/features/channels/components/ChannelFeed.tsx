@@ -1,6 +1,6 @@
 import type { Channel, Post } from '@samesky/contract';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useQueryClient } from '@tanstack/react-query';
+import { useQueryClient, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,7 +14,6 @@ import { useBottomInset } from '../../../shared/navigation/insets';
 import { SCREEN_MARGIN } from '../../../shared/theme/tokens';
 import { useFeedPosition } from '../hooks/useFeedPosition';
 import { useMarkChannelRead } from '../hooks/useMarkChannelRead';
-import { usePosts } from '../hooks/usePosts';
 import { invalidateChannel } from '../services/channelCache';
 import { ChannelHeader } from './ChannelHeader';
 import { PostSkeleton } from './ChannelSkeletons';
@@ -22,13 +21,17 @@ import { ChannelTopBar } from './ChannelTopBar';
 import { PostCard } from './PostCard';
 import { PostOptionsSheet } from './PostOptionsSheet';
 
+interface ChannelFeedProps {
+  channel: Channel;
+  postsQuery: UseInfiniteQueryResult<Post[]>;
+}
+
 /** The header and posts of a channel. Unlike in a `PagedList`, the header shows while posts load. */
-export function ChannelFeed({ channel }: { channel: Channel }): ReactElement {
+export function ChannelFeed({ channel, postsQuery }: ChannelFeedProps): ReactElement {
   const { t } = useTranslation('channels');
   const queryClient = useQueryClient();
   const bottomInset = useBottomInset();
   const listRef = useRef<FlashListRef<Post>>(null);
-  const postsQuery = usePosts(channel.id);
   const refreshControl = usePullToRefresh(() => invalidateChannel(queryClient, channel.id));
   const { isScrolled, shownPosts, withheldPostCount, handleScroll } = useFeedPosition(
     postsQuery.data,
@@ -46,8 +49,11 @@ export function ChannelFeed({ channel }: { channel: Channel }): ReactElement {
     listRef.current?.scrollToTop({ animated: true });
   }
 
-  function loadNextPage(): void {
-    if (postsQuery.hasNextPage && !postsQuery.isFetchingNextPage) void postsQuery.fetchNextPage();
+  async function loadNextPage(): Promise<void> {
+    if (!postsQuery.hasNextPage) return;
+    // Cancelling a running refetch would lose the changes that it catches up on.
+    if (postsQuery.isRefetching) await postsQuery.refetch({ cancelRefetch: false });
+    await postsQuery.fetchNextPage({ cancelRefetch: false });
   }
 
   return (

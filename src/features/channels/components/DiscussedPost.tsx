@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Card } from '../../../shared/components/Card';
+import { IconButton } from '../../../shared/components/IconButton';
 import { RemoteImage } from '../../../shared/components/RemoteImage';
 import { Sheet } from '../../../shared/components/Sheet';
 import { Text } from '../../../shared/components/Text';
@@ -24,7 +25,7 @@ interface DiscussedPostProps {
 
 function PostByline({ post, author }: DiscussedPostProps): ReactElement {
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row items-baseline gap-1.5">
       {author && (
         <Text variant="metaStrong" tone="primary" numberOfLines={1} className="shrink">
           @{author.username}
@@ -83,7 +84,17 @@ export function DiscussedPost({ post, author }: DiscussedPostProps): ReactElemen
       {overlay === 'text' && (
         <Sheet onClose={() => setOverlay(null)}>
           <View className="gap-3 px-3 pb-3">
-            <PostByline post={post} author={author} />
+            <View className="flex-row items-center gap-2">
+              <View className="flex-1">
+                <PostByline post={post} author={author} />
+              </View>
+              <IconButton
+                icon="close"
+                variant="filled"
+                accessibilityLabel={t('discussion.closePost')}
+                onPress={() => setOverlay(null)}
+              />
+            </View>
             {post.image && <PostImage image={post.image} />}
             <LinkedText text={post.text} />
           </View>

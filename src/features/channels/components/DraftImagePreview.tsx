@@ -54,7 +54,7 @@ export function DraftImagePreview({
   const { t } = useTranslation('channels');
   return (
     <Card className="flex-row items-center gap-3 p-2">
-      <View className="h-16 w-24 overflow-hidden rounded-xl bg-control">
+      <View className="h-12 w-16 overflow-hidden rounded-xl bg-control">
         {image.kind === 'local' ? (
           <StoredImage imageKey={image.key} />
         ) : (

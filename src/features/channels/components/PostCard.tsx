@@ -12,7 +12,7 @@ import { ExpandableText } from './ExpandableText';
 import { PostImage } from './PostImage';
 import { PostTimestamp } from './PostTimestamp';
 
-const EXCERPT_LENGTH = 200;
+const EXCERPT_LENGTH = 160;
 
 interface PostCardProps {
   post: Post;
@@ -53,10 +53,12 @@ export const PostCard = memo(function PostCard({
           </View>
         )}
       </Pressable>
-      <View className="flex-row flex-wrap items-center gap-x-2 pb-1 pl-4 pr-1">
+      <View className="flex-row flex-wrap items-center gap-x-1 pb-1 pl-4 pr-0.5">
         <CommentsButton post={post} onPress={openDiscussion} />
         <View className="ml-auto flex-row items-center">
-          <PostTimestamp post={post} />
+          <View className="items-end">
+            <PostTimestamp post={post} />
+          </View>
           <IconButton
             icon="more-horiz"
             tone="muted"

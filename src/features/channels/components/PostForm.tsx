@@ -68,23 +68,28 @@ export function PostForm({ channelId, post }: PostFormProps): ReactElement {
 
   return (
     <KeyboardAvoider>
-      <View className="flex-1 gap-3 px-5">
-        <TextInput
-          aria-label={t('postEditor.textLabel')}
-          placeholder={t('postEditor.placeholder')}
-          value={draft.text}
-          onChangeText={setText}
-          readOnly={isPending}
-          autoFocus
-          multiline
-          textAlignVertical="top"
-          className="rounded-card bg-card p-4"
-        />
-        {alertText !== null && (
-          <Text role="alert" variant="meta" tone="danger" className="px-1">
-            {alertText}
-          </Text>
-        )}
+      <View className="flex-1 gap-2 px-5">
+        <View className="flex-1 gap-1.5">
+          <TextInput
+            aria-label={t('postEditor.textLabel')}
+            placeholder={t('postEditor.placeholder')}
+            value={draft.text}
+            onChangeText={setText}
+            readOnly={isPending}
+            autoFocus
+            multiline
+            textAlignVertical="top"
+            className="rounded-card bg-card p-4"
+          />
+          <View className="flex-row justify-end gap-3 px-1">
+            {alertText !== null && (
+              <Text role="alert" variant="meta" tone="danger" className="flex-1">
+                {alertText}
+              </Text>
+            )}
+            <CharacterCounter text={text} limit={POST_MAX_LENGTH} />
+          </View>
+        </View>
         {draft.image && (
           <DraftImagePreview
             image={draft.image}
@@ -110,15 +115,13 @@ export function PostForm({ channelId, post }: PostFormProps): ReactElement {
               onPress={confirmDiscard}
             />
           )}
-          <View className="flex-1 items-end pr-1">
-            <CharacterCounter text={text} limit={POST_MAX_LENGTH} />
-          </View>
           <Button
             label={t(post ? 'common:save' : 'postEditor.publish')}
             size="medium"
             isDisabled={!hasChanges || isEmpty || isTooLong}
             isLoading={isPending}
             onPress={() => savePost(draft)}
+            className="ml-auto"
           />
         </View>
       </View>

@@ -13,6 +13,7 @@ import {
   applyNewPost,
   applyPostDeletion,
   applyPostEdit,
+  invalidatePostLists,
 } from '../services/postCache';
 import { useUnreadCommentRefresh } from './useUnreadCommentRefresh';
 
@@ -24,6 +25,7 @@ export function useChannelEvents(): void {
   useSocketEvent('post.updated', content => applyPostEdit(queryClient, content));
   useSocketEvent('post.deleted', event => applyPostDeletion(queryClient, event));
   useSocketEvent('discussion.updated', event => applyDiscussionChange(queryClient, event));
+  useSocketEvent('block.updated', () => invalidatePostLists(queryClient));
   useUnreadCommentRefresh();
 
   useSocketEvent('channel.read', () =>

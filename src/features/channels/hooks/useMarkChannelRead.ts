@@ -19,7 +19,7 @@ export function useMarkChannelRead(channelId: string, shownSequence: number | un
   const shouldMark = isVisible && !isOffline && hasUnreadPosts;
   const { mutate } = useMutation({
     mutationFn: (sequence: number) => markChannelRead(http, channelId, sequence),
-    // After a failure, the badge simply stays until the next visit.
+    // After a failure, the badge stays until the next visit.
     meta: { showsOwnError: true },
   });
 

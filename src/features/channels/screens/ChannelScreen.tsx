@@ -10,11 +10,13 @@ import { ChannelFeed } from '../components/ChannelFeed';
 import { ChannelSkeleton } from '../components/ChannelSkeletons';
 import { useChannel } from '../hooks/useChannel';
 import { useChannelSubscription } from '../hooks/useChannelSubscription';
+import { usePosts } from '../hooks/usePosts';
 import { getShownData } from '../services/getShownData';
 
 export function ChannelScreen({ route }: ScreenProps<'Channel'>): ReactElement {
   const { channelId } = route.params;
   const channelQuery = useChannel(channelId);
+  const postsQuery = usePosts(channelId);
   useChannelSubscription(channelId);
 
   return (
@@ -25,7 +27,7 @@ export function ChannelScreen({ route }: ScreenProps<'Channel'>): ReactElement {
         </View>
       )}
       <QueryView query={channelQuery} skeleton={<ChannelSkeleton />}>
-        {channel => <ChannelFeed channel={channel} />}
+        {channel => <ChannelFeed channel={channel} postsQuery={postsQuery} />}
       </QueryView>
     </Screen>
   );

@@ -4,6 +4,7 @@ import {
   type ChannelListItem,
   type Chat,
   type Post,
+  type PostContent,
 } from '@samesky/contract';
 import type { QueryClient, QueryFilters } from '@tanstack/react-query';
 
@@ -52,18 +53,35 @@ export function updateCachedChannel(
   }));
 }
 
+function createLastPost(
+  { id, text, image }: PostContent,
+  sequence: number,
+): ChannelListItem['lastPost'] {
+  return { id, sequence, text: getPostPreview(text), hasImage: image !== null };
+}
+
 export function addPostToChannelList(queryClient: QueryClient, post: Post): void {
-  const { id, channelId, sequence } = post;
+  const { channelId, sequence } = post;
   updateQueryData<ChannelListItem[]>(queryClient, queryKeys.channelList(), channels =>
     channels.map(channel => {
       if (channel.id !== channelId || sequence <= (channel.lastPost?.sequence ?? 0)) return channel;
       return {
         ...channel,
         lastActivityAt: post.createdAt,
-        lastPost: { id, sequence, text: getPostPreview(post.text), hasImage: post.image !== null },
+        lastPost: createLastPost(post, sequence),
         unreadCount: channel.role === 'owner' ? 0 : channel.unreadCount + 1,
       };
     }),
+  );
+}
+
+export function updatePostInChannelList(queryClient: QueryClient, content: PostContent): void {
+  updateQueryData<ChannelListItem[]>(queryClient, queryKeys.channelList(), channels =>
+    channels.map(channel =>
+      channel.lastPost?.id === content.id
+        ? { ...channel, lastPost: createLastPost(content, channel.lastPost.sequence) }
+        : channel,
+    ),
   );
 }
 

@@ -1,10 +1,10 @@
 import type { Channel, DiscussionEvent, Page, Post, PostContent } from '@samesky/contract';
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient, QueryFilters } from '@tanstack/react-query';
 import { orderBy } from 'es-toolkit/array';
 
 import { flattenPages } from '../../../shared/api/pagination';
 import { queryKeys } from '../../../shared/api/queryKeys';
-import { addPostToChannelList, findChannelListItem } from './channelCache';
+import { addPostToChannelList, findChannelListItem, updatePostInChannelList } from './channelCache';
 import { channelKeys } from './channelKeys';
 import { updateQueryData } from './updateQueryData';
 
@@ -17,6 +17,10 @@ interface PostIds {
   channelId: string;
   postId: string;
 }
+
+const POST_LIST_FILTERS: QueryFilters = {
+  predicate: ({ queryKey }) => queryKey[0] === 'channel' && queryKey[2] === 'posts',
+};
 
 function mapPages(
   data: PostPages,
@@ -45,11 +49,13 @@ export function findListedPost(
   isMatch: (post: Post) => boolean,
 ): Post | undefined {
   return queryClient
-    .getQueriesData<PostPages>({
-      predicate: ({ queryKey }) => queryKey[0] === 'channel' && queryKey[2] === 'posts',
-    })
+    .getQueriesData<PostPages>(POST_LIST_FILTERS)
     .flatMap(([, data]) => (data ? flattenPages(data) : []))
     .find(isMatch);
+}
+
+export function invalidatePostLists(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries(POST_LIST_FILTERS);
 }
 
 export function applyNewPost(queryClient: QueryClient, post: Post): void {
@@ -62,16 +68,12 @@ export function applyNewPost(queryClient: QueryClient, post: Post): void {
   addPostToChannelList(queryClient, post);
 }
 
-export function applyPostEdit(
-  queryClient: QueryClient,
-  { id: postId, channelId, text, image, imageUrl, editedAt }: PostContent,
-): void {
+export function applyPostEdit(queryClient: QueryClient, content: PostContent): void {
+  const { id: postId, channelId, text, image, imageUrl, editedAt } = content;
   updateCachedPost(queryClient, { channelId, postId }, post =>
     (editedAt ?? '') < (post.editedAt ?? '') ? post : { ...post, text, image, imageUrl, editedAt },
   );
-  if (findChannelListItem(queryClient, channelId)?.lastPost?.id === postId) {
-    void queryClient.invalidateQueries({ queryKey: queryKeys.channelList() });
-  }
+  updatePostInChannelList(queryClient, content);
 }
 
 export function applyPostDeletion(queryClient: QueryClient, { channelId, postId }: PostIds): void {

@@ -34,7 +34,7 @@ export function getDraftText(draft: PostDraft): string {
  */
 export function restoreDraft(
   draft: PostDraft,
-  publishedPost: Post | undefined,
+  publishedPost: Pick<Post, 'text'> | undefined,
   newClientPostId: string,
 ): PostDraft {
   if (!publishedPost) return draft;

@@ -20,6 +20,8 @@ import { InviteSummary } from '../components/InviteSummary';
 import { useAcceptInvite } from '../hooks/useAcceptInvite';
 import { useInvitePreview } from '../hooks/useInvitePreview';
 
+const [, GLOW_COLOR] = gradients.indigo;
+
 function InviteSkeleton(): ReactElement {
   return (
     <View className="flex-1 justify-center pb-32">
@@ -74,7 +76,7 @@ export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>): Reac
   }
 
   return (
-    <Screen backdrop={<Gradient colors={gradients.indigo} opacities={[0.4, 0]} />}>
+    <Screen backdrop={<Gradient colors={[GLOW_COLOR, GLOW_COLOR]} opacities={[0.45, 0]} />}>
       <ScreenHeader />
       <QueryView query={previewQuery} skeleton={<InviteSkeleton />}>
         {invite => (
