@@ -1,10 +1,7 @@
-// Scaffold: the agreed exports of this feature. Replace each with a re-export of its implementation.
-export function CameraScreen(): null {
-  return null;
-}
-export function SuggestionsScreen(): null {
-  return null;
-}
-export function RecentCapturesScreen(): null {
-  return null;
-}
+export { CameraFallback } from './components/CameraFallback';
+export { ShutterButton } from './components/ShutterButton';
+export { Viewfinder } from './components/Viewfinder';
+export { useCamera } from './hooks/useCamera';
+export { CameraScreen } from './screens/CameraScreen';
+export { RecentCapturesScreen } from './screens/RecentCapturesScreen';
+export { SuggestionsScreen } from './screens/SuggestionsScreen';

@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { countCharacters, foldLabel, LABEL_MAX_LENGTH, labelSchema } from '@samesky/contract';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -10,6 +10,7 @@ import { Screen } from '../../../shared/components/Screen';
 import { SearchField } from '../../../shared/components/SearchField';
 import { Text } from '../../../shared/components/Text';
 import { useBackButton } from '../../../shared/hooks/useBackButton';
+import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { TopicCatalog } from './TopicCatalog';
 import { TopicCompletionList } from './TopicCompletionList';
 
@@ -87,7 +88,12 @@ function PickerContent({
  */
 export function TopicPicker(pickerProps: TopicPickerProps): ReactElement {
   const { t } = useTranslation('topics');
-  useBackButton(pickerProps.onClose);
+  const navigation = useAppNavigation();
+  const { onClose } = pickerProps;
+  useBackButton(onClose);
+  // A link or notification can open another screen, which the picker would otherwise cover.
+  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
+
   return (
     <Portal>
       <View
