@@ -61,7 +61,7 @@ it('keeps the reply count when the root is deleted', async () => {
 
   await admin.delete(`/messages/${rootId}`).expect(204);
 
-  expect(await screen.findByText('This message was deleted')).toBeOnTheScreen();
+  expect(await screen.findByText('Message deleted')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: '1 reply' })).toBeOnTheScreen();
 });
 

@@ -7,16 +7,14 @@ import {
 import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { Gradient } from '../../../shared/components/Gradient';
 import { NextPageStatus } from '../../../shared/components/PagedList';
 import { useCurrentUser } from '../../../shared/session/useSession';
-import { colors } from '../../../shared/theme/tokens';
 import { useFollowLatest } from '../hooks/useFollowLatest';
 import type { ConversationMessages } from '../hooks/useMessages';
 import { useOlderMessages } from '../hooks/useOlderMessages';
 import type { UnreadDivider } from '../hooks/useUnreadDivider';
-import { getRowKey, getRowLayout } from '../layout/rows';
-import { isStoredMessage, type ListedMessage } from '../store/outboxEntry';
+import { getRowKey, getRowLayout, isFirstUnread } from '../layout/rows';
+import type { ListedMessage } from '../store/outboxEntry';
 import { FloatingDayLabel, type FloatingDayHandle } from './FloatingDayLabel';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { MessageRow } from './MessageRow';
@@ -51,11 +49,10 @@ export function MessageList({
   const floatingDayRef = useRef<FloatingDayHandle>(null);
   const { isFollowing, scrollToLatest, listProps } = useFollowLatest(listRef, !opensAtDivider);
   const loadOlderMessages = useOlderMessages(history);
-  const [initialIndex] = useState(() =>
-    opensAtDivider
-      ? messages.findIndex(message => isStoredMessage(message) && message.id === firstUnreadId)
-      : messages.length - 1,
-  );
+  const [openingIndex] = useState(() => {
+    const dividerIndex = messages.findIndex(message => isFirstUnread(message, firstUnreadId));
+    return opensAtDivider && dividerIndex >= 0 ? dividerIndex : messages.length - 1;
+  });
   useImperativeHandle(ref, () => ({ scrollToLatest }));
 
   const layoutOptions = { currentUserId, firstUnreadId, hasOlderMessages: history.hasNextPage };
@@ -85,19 +82,17 @@ export function MessageList({
         keyExtractor={message => getRowKey(message, currentUserId)}
         getItemType={message => (message.image ? 'image' : 'text')}
         drawDistance={DRAW_DISTANCE}
-        initialScrollIndex={initialIndex}
+        initialScrollIndex={Math.min(openingIndex, messages.length - 1)}
         initialScrollIndexParams={opensAtDivider ? DIVIDER_SCROLL_PARAMS : undefined}
         maintainVisibleContentPosition={{ startRenderingFromBottom: alignment === 'bottom' }}
         onStartReached={loadOlderMessages}
         onStartReachedThreshold={1}
         onViewableItemsChanged={showTopDay}
         viewabilityConfig={VIEWABILITY_CONFIG}
+        // In a browser, `keyboardDismissMode` would blur the input whenever a message arrives.
         onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
       />
-      <View className="pointer-events-none absolute inset-x-0 top-0 h-3">
-        <Gradient colors={[colors.background, colors.background]} opacities={[1, 0]} />
-      </View>
       <FloatingDayLabel ref={floatingDayRef} />
       <View className="absolute top-10 min-w-[52px] self-center rounded-full bg-raised">
         <NextPageStatus query={history} />

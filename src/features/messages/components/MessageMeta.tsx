@@ -23,8 +23,10 @@ interface Meta {
 export function useMessageMeta(message: ListedMessage, isOwn: boolean): Meta {
   const { t } = useTranslation('messages');
   const { formatTime } = useTimeFormatter();
-  if (message.status === 'failed')
-    return { label: t('status.failed'), tone: 'danger', icon: 'error' };
+  if (message.status === 'failed') {
+    const failureLabel = t(message.parentId ? 'status.replyFailed' : 'status.failed');
+    return { label: failureLabel, tone: 'danger', icon: 'error' };
+  }
   if (isSending(message)) return { label: t('status.sending'), tone: 'primary', icon: 'schedule' };
   const label = formatTime(message.createdAt);
   return isOwn ? { label, tone: 'primary', icon: 'check' } : { label, tone: 'muted' };

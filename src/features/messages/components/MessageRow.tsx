@@ -57,7 +57,7 @@ export const MessageRow = memo(function MessageRow({
     <View className="px-3.5">
       {startsDay && <DayLabel timestamp={message.createdAt} />}
       {startsUnread && <UnreadSeparator />}
-      <View className={clsx(startsGroup ? 'pt-2.5' : 'pt-[3px]', isOwn ? 'pl-14' : 'pr-9')}>
+      <View className={clsx(startsGroup ? 'pt-2.5' : 'pt-[3px]', isOwn ? 'pl-[16%]' : 'pr-[8%]')}>
         <View className={clsx('flex-row items-end', isOwn && 'justify-end')}>
           {hasAvatarColumn && (
             <View className="w-10">{endsGroup && sender && <SenderAvatar sender={sender} />}</View>

@@ -6,6 +6,10 @@ import { useSocketEvent } from '../../../shared/api/useSocketEvent';
 import { useHttp } from '../../../shared/session/AccountContext';
 import { fetchChat } from '../services/messageService';
 
+function advanceReadCursor(chat: Chat, lastReadSequence: number): Chat {
+  return lastReadSequence > chat.lastReadSequence ? { ...chat, lastReadSequence } : chat;
+}
+
 /**
  * A chat of any kind, cached offline, and refetched when its settings or the user's role change.
  * `listedChat`, a copy from the chat list, stands in if the chat was never fetched on its own.
@@ -16,6 +20,8 @@ export function useChat(chatId: string, listedChat?: Chat): UseQueryResult<Chat>
     queryKey: queryKeys.chat(chatId),
     queryFn: ({ signal }) => fetchChat(http, chatId, signal),
     initialData: listedChat,
+    // The list knows first of messages that were read on another device while this one was off.
+    select: chat => advanceReadCursor(chat, listedChat?.lastReadSequence ?? 0),
     refetchOnMount: 'always',
     meta: { offlineCache: 'recent' },
   });
@@ -38,8 +44,9 @@ export function useChatRefresh(): void {
     return refetchChat(event);
   });
   useSocketEvent('chat.read', ({ chatId, lastReadSequence }) =>
-    queryClient.setQueryData<Chat>(queryKeys.chat(chatId), chat =>
-      chat && lastReadSequence > chat.lastReadSequence ? { ...chat, lastReadSequence } : undefined,
+    queryClient.setQueryData<Chat>(
+      queryKeys.chat(chatId),
+      chat => chat && advanceReadCursor(chat, lastReadSequence),
     ),
   );
 }

@@ -49,6 +49,15 @@ describe('event order', () => {
     await waitFor(() => expect(client.getTexts()).toEqual(buildTexts(3)));
   });
 
+  it('fetches a message whose frame was lost', async () => {
+    const { admin, chat, client, replayMessage } = await openChat();
+    await storeMessages(admin, chat, buildTexts(2));
+
+    replayMessage(2);
+
+    await waitFor(() => expect(client.getTexts()).toEqual(buildTexts(2)));
+  });
+
   it('hides a message whose deletion arrived before it', async () => {
     const { chat, client, replayMessage, server } = await openChat();
     const message = buildMessage({ sequence: 1 });
@@ -130,7 +139,7 @@ describe('reconnecting', () => {
     client.socket.disconnect().connect();
     await waitFor(() => expect(client.getHistory().isRefetchError).toBe(true));
 
-    replayMessage(2);
+    replayMessage(1);
     server.history.mode = 'relay';
 
     await waitFor(() => expect(client.getTexts()).toEqual(buildTexts(2)));

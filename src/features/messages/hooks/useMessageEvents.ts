@@ -11,9 +11,9 @@ export function useMessageEvents({ cache, outbox, subscriptions }: Messaging): v
   const userId = useCurrentUser().id;
   const { removeEntry } = outbox.getState();
 
-  // The connection's owner refetches every open query after this, which is the catch-up.
+  // `useConnection` refetches every open query after this, which is the catch-up.
   useSocketEvent('connect', () => {
-    cache.dropOlderPages(messageKeys.allHistories());
+    cache.dropOlderPages({ queryKey: messageKeys.allHistories() });
     subscriptions.renewSubscriptions();
   });
 

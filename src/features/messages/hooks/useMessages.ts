@@ -5,7 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useCurrentUser } from '../../../shared/session/useSession';
 import { appendOutboxEntries } from '../layout/rows';
-import type { ListedMessage } from '../store/outboxEntry';
+import type { ListedMessage, OutboxEntry } from '../store/outboxEntry';
 import { useHistory, type HistoryQuery } from './useHistory';
 import { useMessaging } from './useMessaging';
 
@@ -13,6 +13,16 @@ export interface ConversationMessages {
   history: HistoryQuery;
   /** The history followed by the outbox, oldest first. */
   messages: ListedMessage[];
+}
+
+/** A failed reply shows in its chat too, because its thread may no longer exist. */
+function belongsToConversation(
+  entry: OutboxEntry,
+  chatId: string,
+  parentId: string | null,
+): boolean {
+  if (entry.chatId !== chatId) return false;
+  return entry.parentId === parentId || (parentId === null && entry.status === 'failed');
 }
 
 /**
@@ -25,7 +35,7 @@ export function useMessages(chat: Chat, parentId: string | null): ConversationMe
   const entries = useStore(
     useMessaging().outbox,
     useShallow(state =>
-      state.entries.filter(entry => entry.chatId === chat.id && entry.parentId === parentId),
+      state.entries.filter(entry => belongsToConversation(entry, chat.id, parentId)),
     ),
   );
   const messages = useMemo(

@@ -31,7 +31,7 @@ export function useUnreadDivider(chat: Chat, history: HistoryQuery): UnreadDivid
     hasOlderMessages: history.hasNextPage,
   });
   const hasDivider = firstUnreadId !== null;
-  if (!firstFetch && history.isFetchedAfterMount) {
+  if (!firstFetch && history.isFetchedAfterMount && history.isSuccess) {
     setFirstFetch({ newestSequence: messages.at(-1)?.sequence ?? 0, hasDivider });
   }
 

@@ -29,6 +29,10 @@ export function isOwnMessage(message: ListedMessage, currentUserId: string): boo
   return getSenderId(message, currentUserId) === currentUserId;
 }
 
+export function isFirstUnread(message: ListedMessage, firstUnreadId: string | null): boolean {
+  return isStoredMessage(message) && message.id === firstUnreadId;
+}
+
 /** An outbox entry and the stored message that replaces it have the same key. */
 export function getRowKey(message: ListedMessage, currentUserId: string): string {
   return isStoredMessage(message) && message.senderId !== currentUserId
@@ -53,23 +57,19 @@ export function getRowLayout(
   { previous, next }: { previous?: ListedMessage; next?: ListedMessage },
   { currentUserId, firstUnreadId, hasOlderMessages }: LayoutOptions,
 ): RowLayout {
-  function isFirstUnread(candidate: ListedMessage): boolean {
-    return isStoredMessage(candidate) && candidate.id === firstUnreadId;
-  }
-
   function isSameGroup(earlier: ListedMessage, later: ListedMessage): boolean {
     return (
       getSenderId(earlier, currentUserId) === getSenderId(later, currentUserId) &&
       Date.parse(later.createdAt) - Date.parse(earlier.createdAt) <= GROUP_MAX_GAP_MS &&
       isSameDay(earlier.createdAt, later.createdAt) &&
-      !isFirstUnread(later)
+      !isFirstUnread(later, firstUnreadId)
     );
   }
 
   return {
     isOwn: isOwnMessage(message, currentUserId),
     startsDay: previous ? !isSameDay(previous.createdAt, message.createdAt) : !hasOlderMessages,
-    startsUnread: isFirstUnread(message),
+    startsUnread: isFirstUnread(message, firstUnreadId),
     startsGroup: !previous || !isSameGroup(previous, message),
     endsGroup: !next || !isSameGroup(message, next),
   };

@@ -195,6 +195,18 @@ describe('with the backend', () => {
     expect(await fetchStoredTexts()).toEqual(buildTexts(100));
   });
 
+  it('shows a reply to a deleted thread as failed in the chat', async () => {
+    const { client } = await openChat(backend.url);
+
+    await client.sendMessage('Too late', { parentId: crypto.randomUUID() });
+
+    await waitFor(() =>
+      expect(client.getRows()).toMatchObject([
+        { text: 'Too late', errorCode: 'MESSAGE_NOT_FOUND' },
+      ]),
+    );
+  });
+
   it('does not let a text overtake the image before it', async () => {
     const { client, fetchStoredTexts, waitUntilDrained } = await openChat(backend.url);
     const image = await createLocalImage();

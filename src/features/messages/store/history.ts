@@ -5,6 +5,12 @@ import { flattenPages } from '../../../shared/api/pagination';
 
 export const HISTORY_PAGE_SIZE = 50;
 
+/**
+ * Says that older messages exist below a page that the server did not produce. It is never sent:
+ * paging uses the last page's cursor, and a history that lost its last page is refetched first.
+ */
+const PLACEHOLDER_CURSOR = 'placeholder';
+
 /** The loaded messages of a chat or thread, newest first. */
 export type History = InfiniteData<Page<Message>>;
 
@@ -20,16 +26,13 @@ export function listVisibleMessages(history: History): Message[] {
     .reverse();
 }
 
-/**
- * Bounds the first page, which is the part that the offline cache stores. The new first page
- * needs no cursor: paging uses that of the last page, and a refetch replaces them all.
- */
+/** Bounds the first page, which is all that a closed conversation and the offline cache keep. */
 function splitFirstPage(history: History): History {
   const [firstPage, ...olderPages] = history.pages;
   if (!firstPage || firstPage.items.length < 2 * HISTORY_PAGE_SIZE) return history;
   return {
     pages: [
-      { items: firstPage.items.slice(0, HISTORY_PAGE_SIZE), nextCursor: null },
+      { items: firstPage.items.slice(0, HISTORY_PAGE_SIZE), nextCursor: PLACEHOLDER_CURSOR },
       { ...firstPage, items: firstPage.items.slice(HISTORY_PAGE_SIZE) },
       ...olderPages,
     ],
@@ -74,6 +77,8 @@ export function updateMessage(
   return replacePageItems(history, page, items);
 }
 
-export function keepFirstPage({ pages, pageParams }: History): History {
-  return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
+export function keepNewestPages(history: History, pageCount: number): History {
+  const { pages, pageParams } = history;
+  if (pages.length <= pageCount) return history;
+  return { pages: pages.slice(0, pageCount), pageParams: pageParams.slice(0, pageCount) };
 }

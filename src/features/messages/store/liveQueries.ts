@@ -1,10 +1,10 @@
-import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
+import type { Query, QueryClient, QueryFilters } from '@tanstack/react-query';
 
 import type { Unsubscribe } from '../../../platform/adapters';
 
 interface LiveQueries {
-  /** Updates every query under `queryKey`. `update` must be idempotent, as it can run twice. */
-  updateQueries<Data>(queryKey: QueryKey, update: (data: Data) => Data): void;
+  /** Updates every matching query. `update` must be idempotent, as it can run twice. */
+  updateQueries<Data>(filters: QueryFilters, update: (data: Data) => Data): void;
   startReplayingUpdates(): Unsubscribe;
 }
 
@@ -24,8 +24,8 @@ export function createLiveQueries(queryClient: QueryClient): LiveQueries {
   }
 
   return {
-    updateQueries(queryKey, update) {
-      for (const query of queryCache.findAll({ queryKey })) {
+    updateQueries(filters, update) {
+      for (const query of queryCache.findAll(filters)) {
         applyUpdate(query, update);
         if (query.state.fetchStatus === 'idle') continue;
         const updates = updatesDuringFetch.get(query) ?? [];

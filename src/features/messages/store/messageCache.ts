@@ -1,18 +1,21 @@
 import type { Message } from '@samesky/contract';
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type { QueryClient, QueryFilters, QueryKey } from '@tanstack/react-query';
 
 import type { Unsubscribe } from '../../../platform/adapters';
 import { flattenPages } from '../../../shared/api/pagination';
 import {
   EMPTY_HISTORY,
   insertMessage,
-  keepFirstPage,
+  keepNewestPages,
   updateMessage,
   type History,
 } from './history';
 import { createLiveQueries } from './liveQueries';
 import { messageKeys } from './messageKeys';
 import { applyDeletion } from './messageUpdates';
+
+/** A refetch requests each loaded page again, so its size is limited. */
+const REFETCH_MAX_PAGES = 5;
 
 /** Every write to the cached histories and thread roots. */
 export interface MessageCache {
@@ -21,8 +24,8 @@ export interface MessageCache {
   addMessages(chatId: string, messages: Message[]): void;
   changeMessage(chatId: string, messageId: string, update: (message: Message) => Message): void;
   markMessageDeleted(chatId: string, messageId: string): void;
-  /** Reduces the next refetch of the histories under `queryKey` to one page. */
-  dropOlderPages(queryKey: QueryKey): void;
+  /** Keeps one page of each matching history. An open one must be refetched afterwards. */
+  dropOlderPages(filters: QueryFilters): void;
   refetchChat(chatId: string): void;
   refetchAllChats(): void;
   /** Removes the chat's messages from the device. An open conversation asks the server again. */
@@ -39,10 +42,14 @@ export function createMessageCache(queryClient: QueryClient): MessageCache {
     messageId: string,
     update: (message: Message) => Message,
   ): void {
-    updateQueries<History>(messageKeys.chatHistories(chatId), history =>
+    updateQueries<History>({ queryKey: messageKeys.chatHistories(chatId) }, history =>
       updateMessage(history, messageId, update),
     );
-    updateQueries(messageKeys.threadRoot(chatId, messageId), update);
+    updateQueries({ queryKey: messageKeys.threadRoot(chatId, messageId) }, update);
+  }
+
+  function dropOlderPages(filters: QueryFilters, keptPageCount = 1): void {
+    updateQueries<History>(filters, history => keepNewestPages(history, keptPageCount));
   }
 
   function insertReceivedMessage(history: History, message: Message): History {
@@ -58,9 +65,15 @@ export function createMessageCache(queryClient: QueryClient): MessageCache {
     await queryClient.invalidateQueries({ queryKey });
   }
 
+  function refetchHistories(queryKey: QueryKey): void {
+    dropOlderPages({ queryKey }, REFETCH_MAX_PAGES);
+    void restartQueries(queryKey);
+  }
+
   return {
     startReplayingUpdates,
     changeMessage,
+    dropOlderPages,
 
     findTopLevelMessage(chatId, messageId) {
       const history = queryClient.getQueryData<History>(messageKeys.history(chatId, null));
@@ -70,9 +83,11 @@ export function createMessageCache(queryClient: QueryClient): MessageCache {
     addMessages(chatId, messages) {
       for (const parentId of new Set(messages.map(message => message.parentId))) {
         const siblings = messages.filter(message => message.parentId === parentId);
-        updateQueries<History>(messageKeys.history(chatId, parentId), history =>
+        const queryKey = messageKeys.history(chatId, parentId);
+        updateQueries<History>({ queryKey }, history =>
           siblings.reduce(insertReceivedMessage, history),
         );
+        dropOlderPages({ queryKey, type: 'inactive' });
       }
     },
 
@@ -81,20 +96,18 @@ export function createMessageCache(queryClient: QueryClient): MessageCache {
       changeMessage(chatId, messageId, applyDeletion);
     },
 
-    dropOlderPages: queryKey => updateQueries(queryKey, keepFirstPage),
-
     refetchChat(chatId) {
-      void restartQueries(messageKeys.chatHistories(chatId));
+      refetchHistories(messageKeys.chatHistories(chatId));
       void restartQueries(messageKeys.chatThreadRoots(chatId));
     },
 
     refetchAllChats() {
-      void restartQueries(messageKeys.allHistories());
+      refetchHistories(messageKeys.allHistories());
       void restartQueries(messageKeys.allThreadRoots());
     },
 
     clearChat(chatId) {
-      updateQueries(messageKeys.chatHistories(chatId), () => EMPTY_HISTORY);
+      updateQueries({ queryKey: messageKeys.chatHistories(chatId) }, () => EMPTY_HISTORY);
       for (const queryKey of [
         messageKeys.chatHistories(chatId),
         messageKeys.chatThreadRoots(chatId),
