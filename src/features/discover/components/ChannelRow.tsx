@@ -9,27 +9,25 @@ import { useFollowChannel } from '../../channels';
 import { ListingRow } from './ListingRow';
 
 interface ChannelRowProps {
-  channel: DiscoverChannel;
-  /** For a list that also holds chats. */
-  showsKind?: boolean;
+  channel: Omit<DiscoverChannel, 'description'>;
+  footerText: string;
 }
 
-export function ChannelRow({ channel, showsKind = false }: ChannelRowProps): ReactElement {
-  const { t } = useTranslation(['discover', 'common']);
+export function ChannelRow({ channel, footerText }: ChannelRowProps): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const followChannel = useFollowChannel();
-  const followerCount = t('common:followerCount', { count: channel.followerCount });
   const openChannel = (): void => navigation.navigate('Channel', { channelId: channel.id });
 
   return (
     <ListingRow
       listing={channel}
       renderCover={size => <ChannelCover channel={channel} size={size} />}
-      details={showsKind ? [t('row.channel'), followerCount] : [followerCount]}
+      countText={t('followerCount', { count: channel.followerCount })}
       footer={
-        channel.description !== '' && (
+        footerText !== '' && (
           <Text variant="meta" tone="muted" numberOfLines={1}>
-            {channel.description}
+            {footerText}
           </Text>
         )
       }

@@ -24,7 +24,7 @@ export function ChatRow({ chat, activityText }: ChatRowProps): ReactElement {
     <ListingRow
       listing={chat}
       renderCover={size => <ChatCover chat={chat} size={size} />}
-      details={[t('common:memberCount', { count: chat.memberCount })]}
+      countText={t('common:memberCount', { count: chat.memberCount })}
       footer={
         <View className="flex-row flex-wrap gap-x-2">
           {chat.type === 'interview' && (
@@ -33,8 +33,8 @@ export function ChatRow({ chat, activityText }: ChatRowProps): ReactElement {
             </Text>
           )}
           {activityText !== null && (
-            <View className="max-w-full flex-row items-center gap-1.5">
-              <View className="h-2 w-2 rounded-full bg-live" />
+            <View className="max-w-full flex-row gap-1.5">
+              <View className="mt-[5px] h-2 w-2 rounded-full bg-live" />
               <Text variant="meta" tone="live" className="shrink">
                 {activityText}
               </Text>

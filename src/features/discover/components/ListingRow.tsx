@@ -14,8 +14,8 @@ const NARROW_COVER_SIZE = 40;
 interface ListingRowProps {
   listing: { name: string; distanceKm: number | null; isJoined: boolean };
   renderCover(size: number): ReactNode;
-  /** Shown before the distance. */
-  details: string[];
+  /** The member or follower count. */
+  countText: string;
   footer: ReactNode;
   joinAction: 'join' | 'follow';
   isJoining: boolean;
@@ -32,7 +32,7 @@ function formatDistance(t: TFunction<'discover'>, distanceKm: number): string {
 export function ListingRow({
   listing: { name, distanceKm, isJoined },
   renderCover,
-  details,
+  countText,
   footer,
   joinAction,
   isJoining,
@@ -49,7 +49,7 @@ export function ListingRow({
       variant="card"
       leading={renderCover(width < NARROW_SCREEN_WIDTH ? NARROW_COVER_SIZE : COVER_SIZE)}
       title={name}
-      subtitle={compact([...details, distance]).join(' · ')}
+      subtitle={compact([countText, distance]).join(' · ')}
       footer={footer}
       onPress={onOpen}
       trailing={

@@ -21,31 +21,33 @@ export function OverviewSections(): ReactElement {
   const bottomInset = useTabBarClearance();
 
   return (
-    <QueryView query={overview}>
-      {({ position, chats, channels, popularChats }) => (
-        <SectionScrollView bottomInset={bottomInset} refetch={overview.refetch}>
-          {!position && (
-            <Card className="mx-5 flex-row items-center gap-3 py-3 pl-4 pr-3.5">
-              <RowText
-                title={t('locationPrompt.title')}
-                description={t('locationPrompt.message')}
-              />
-              <LocationButton size="small" />
-            </Card>
-          )}
-          <ChatSection
-            title={t(position ? 'sections.popularNearby' : 'sections.popular')}
-            chats={chats.slice(0, LEADING_CHAT_COUNT)}
-            emptyContent={<NoChatsCard position={position} />}
-          />
-          <ChannelCarousel channels={channels} />
-          <ChatSection
-            title={t(position ? 'sections.moreNearby' : 'sections.morePopular')}
-            chats={chats.slice(LEADING_CHAT_COUNT)}
-          />
-          <ChatSection title={t('sections.popular')} chats={popularChats} />
-        </SectionScrollView>
-      )}
-    </QueryView>
+    <SectionScrollView bottomInset={bottomInset} refetch={overview.refetch}>
+      <QueryView query={overview}>
+        {({ position, chats, channels, popularChats }) => (
+          <>
+            {!position && (
+              <Card className="mx-5 flex-row items-center gap-3 py-3 pl-4 pr-3.5">
+                <RowText
+                  title={t('locationPrompt.title')}
+                  description={t('locationPrompt.message')}
+                />
+                <LocationButton size="small" />
+              </Card>
+            )}
+            <ChatSection
+              title={t(position ? 'sections.popularNearby' : 'sections.popular')}
+              chats={chats.slice(0, LEADING_CHAT_COUNT)}
+              emptyContent={<NoChatsCard position={position} />}
+            />
+            <ChannelCarousel channels={channels} />
+            <ChatSection
+              title={t(position ? 'sections.moreNearby' : 'sections.morePopular')}
+              chats={chats.slice(LEADING_CHAT_COUNT)}
+            />
+            <ChatSection title={t('sections.popular')} chats={popularChats} />
+          </>
+        )}
+      </QueryView>
+    </SectionScrollView>
   );
 }

@@ -40,24 +40,35 @@ export function SearchSections({ searchText }: { searchText: string }): ReactEle
   const results = useSearchResults(searchText);
   const bottomInset = useTabBarClearance();
 
+  // The key resets the scroll position for each new list of results.
   return (
-    <QueryView query={results}>
-      {({ query, chats, channels }) => (
-        <SectionScrollView key={query} bottomInset={bottomInset} refetch={results.refetch}>
-          {chats.length === 0 && channels.length === 0 && <NoResults query={query} />}
-          <ChatSection title={t('sections.chats')} chats={chats} />
-          {channels.length > 0 && (
-            <View className="px-5">
-              <SectionTitle title={t('sections.channels')} />
-              <View className="gap-3">
-                {channels.map(channel => (
-                  <ChannelRow key={channel.id} channel={channel} />
-                ))}
+    <SectionScrollView
+      key={results.data?.query}
+      bottomInset={bottomInset}
+      refetch={results.refetch}
+    >
+      <QueryView query={results}>
+        {({ query, chats, channels }) => (
+          <>
+            {chats.length === 0 && channels.length === 0 && <NoResults query={query} />}
+            <ChatSection title={t('sections.chats')} chats={chats} />
+            {channels.length > 0 && (
+              <View className="px-5">
+                <SectionTitle title={t('sections.channels')} />
+                <View className="gap-3">
+                  {channels.map(channel => (
+                    <ChannelRow
+                      key={channel.id}
+                      channel={channel}
+                      footerText={channel.description}
+                    />
+                  ))}
+                </View>
               </View>
-            </View>
-          )}
-        </SectionScrollView>
-      )}
-    </QueryView>
+            )}
+          </>
+        )}
+      </QueryView>
+    </SectionScrollView>
   );
 }

@@ -27,8 +27,9 @@ export function SectionScrollView({
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      contentContainerClassName="grow"
     >
-      <View className="gap-3.5 pt-1.5" style={{ paddingBottom: bottomInset }}>
+      <View className="grow gap-3.5 pt-1.5" style={{ paddingBottom: bottomInset }}>
         {children}
       </View>
     </ScrollView>

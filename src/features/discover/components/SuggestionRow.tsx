@@ -12,8 +12,8 @@ export function SuggestionRow({ suggestion }: { suggestion: Suggestion }): React
 
   if (type === null) {
     const tag = topicLabels[0] ?? null;
-    const channel = { ...suggestion, tag, description: '', followerCount: memberCount };
-    return <ChannelRow channel={channel} showsKind />;
+    const channel = { ...suggestion, tag, followerCount: memberCount };
+    return <ChannelRow channel={channel} footerText={t('row.channel')} />;
   }
   return (
     <ChatRow chat={{ ...suggestion, type }} activityText={isActive ? t('row.activeNow') : null} />

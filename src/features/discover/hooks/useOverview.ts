@@ -14,7 +14,7 @@ const REFRESH_INTERVAL_MS = 5 * 60_000;
 /** Omits the position, so that the stored lists remain when the user moves while offline. */
 const OVERVIEW_QUERY_KEY = [...queryKeys.discover(), 'overview'];
 
-export interface Overview extends DiscoverResults {
+interface Overview extends DiscoverResults {
   /** The position for which the lists were fetched. */
   position: Coordinates | null;
 }

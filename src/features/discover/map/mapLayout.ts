@@ -14,7 +14,7 @@ interface Offset {
 }
 
 /** Lies at the position of its first item. */
-export interface Cluster<Item> extends Coordinates, Offset {
+interface Cluster<Item> extends Coordinates, Offset {
   items: [Item, ...Item[]];
 }
 

@@ -17,7 +17,7 @@ function renderChannel({ item }: { item: DiscoverChannel }): ReactElement {
   // The key keeps a recycled row from showing another channel's pending follow.
   return (
     <View className="py-1.5">
-      <ChannelRow key={item.id} channel={item} />
+      <ChannelRow key={item.id} channel={item} footerText={item.description} />
     </View>
   );
 }
