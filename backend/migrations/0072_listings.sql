@@ -99,11 +99,13 @@ BEGIN
   RETURN NULL;
 END $$;
 
+-- Triggers fire in name order. change_listing precedes the triggers that count public labels, so
+-- an update locks search_words and public_labels in the same order as an insertion.
 CREATE TRIGGER insert_listing AFTER INSERT ON chats
   FOR EACH ROW WHEN (NEW.privacy = 'public') EXECUTE FUNCTION replace_listing();
 CREATE TRIGGER delete_listing AFTER DELETE ON chats
   FOR EACH ROW WHEN (OLD.privacy = 'public') EXECUTE FUNCTION replace_listing();
-CREATE TRIGGER replace_listing AFTER UPDATE OF name, topic_labels, privacy, lat, lng ON chats
+CREATE TRIGGER change_listing AFTER UPDATE OF name, topic_labels, privacy, lat, lng ON chats
   FOR EACH ROW EXECUTE FUNCTION replace_listing();
 CREATE TRIGGER update_listing_counts AFTER UPDATE OF member_count, messages_24h ON chats
   FOR EACH ROW WHEN (NEW.privacy = 'public') EXECUTE FUNCTION update_listing_counts();
@@ -112,7 +114,7 @@ CREATE TRIGGER insert_listing AFTER INSERT ON channels
   FOR EACH ROW WHEN (NEW.privacy = 'public') EXECUTE FUNCTION replace_listing();
 CREATE TRIGGER delete_listing AFTER DELETE ON channels
   FOR EACH ROW WHEN (OLD.privacy = 'public') EXECUTE FUNCTION replace_listing();
-CREATE TRIGGER replace_listing AFTER UPDATE OF name, tag, privacy, lat, lng ON channels
+CREATE TRIGGER change_listing AFTER UPDATE OF name, tag, privacy, lat, lng ON channels
   FOR EACH ROW EXECUTE FUNCTION replace_listing();
 CREATE TRIGGER update_listing_counts AFTER UPDATE OF follower_count ON channels
   FOR EACH ROW WHEN (NEW.privacy = 'public') EXECUTE FUNCTION update_listing_counts();

@@ -22,12 +22,12 @@ export interface SearchTerms {
   allowsTypos: boolean;
 }
 
-export interface ChannelPosition {
+interface ChannelPosition {
   memberCount: number;
   id: string;
 }
 
-export interface ChatActivity {
+interface ChatActivity {
   chatId: string;
   messages24h: number;
 }
