@@ -14,7 +14,7 @@ import {
 
 // Call these after the commit of the change that they announce.
 
-/** Starts the delivery of a channel's events to a new follower, or to the owner of a new channel. */
+/** Starts the delivery of a channel's events to a new follower or a new channel's owner. */
 export function announceFollow(io: SocketServer, userId: string, channelId: string): void {
   addUserToRoom(io, userId, getChannelFollowerRoom(channelId));
   io.to(getUserRoom(userId)).emit('channel.updated', { channelId });

@@ -26,7 +26,7 @@ interface ChannelFeedProps {
   postsQuery: UseInfiniteQueryResult<Post[]>;
 }
 
-/** The header and posts of a channel. Unlike in a `PagedList`, the header shows while posts load. */
+/** A channel with its posts. Unlike in a `PagedList`, the header shows while posts load. */
 export function ChannelFeed({ channel, postsQuery }: ChannelFeedProps): ReactElement {
   const { t } = useTranslation('channels');
   const queryClient = useQueryClient();

@@ -34,7 +34,7 @@ export const PostCard = memo(function PostCard({
 
   return (
     <Card testID="post" className="mb-3">
-      {/* Not an accessibility element: that would hide its links, and buttons below do the same. */}
+      {/* Not an accessibility element, which would hide its links. The footer has buttons. */}
       <Pressable
         accessible={false}
         tabIndex={-1}

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { RemoteImage } from '../../../shared/components/RemoteImage';
 
-const MIN_ASPECT_RATIO = 4 / 5;
+const MIN_ASPECT_RATIO = 1;
 const MAX_ASPECT_RATIO = 2.4;
 
-/** Takes its final size before it loads. Extreme shapes are cropped; the viewer shows them whole. */
+/** Takes its final size before it loads. Portrait and very wide images are cropped. */
 export function PostImage({ image }: { image: UploadedImage }): ReactElement {
   const { t } = useTranslation('channels');
   return (

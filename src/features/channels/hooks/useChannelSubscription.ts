@@ -17,7 +17,7 @@ function changeScreenCount(socket: AppSocket, channelId: string, delta: 1 | -1):
   return screenCount;
 }
 
-/** Receives a channel's posts and comment counts while mounted, whether or not the user follows it. */
+/** Receives a channel's posts and comment counts while mounted, also without a follow. */
 export function useChannelSubscription(channelId: string): void {
   const { socket } = useAccountServices();
   const queryClient = useQueryClient();

@@ -14,7 +14,7 @@ import {
 } from '../services/channelCache';
 import { followChannel, setChannelMuted, unfollowChannel } from '../services/followService';
 
-/** Updates `queryKeys.channel`, and invalidates the channel list, Discover, suggestions and profiles. */
+/** Updates `queryKeys.channel`, and invalidates every list that shows the channel. */
 export function useFollowChannel(): UseMutationResult<
   Channel,
   Error,

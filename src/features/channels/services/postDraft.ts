@@ -23,7 +23,7 @@ export function createDraft(clientPostId: string, post?: Post): PostDraft {
   };
 }
 
-/** The text as the server stores it. Invalid text is returned unchanged, for the server to refuse. */
+/** The text as the server stores it. Invalid text is kept, for the server to refuse. */
 export function getDraftText(draft: PostDraft): string {
   return multilineTextSchema.safeParse(draft.text).data ?? draft.text;
 }
