@@ -1,7 +1,6 @@
 import { range } from 'es-toolkit';
 
 import { setUpTestBackend, STORES } from '../../../../test/backend/testBackend';
-import { connectTestSocket } from '../../../../test/backend/testSocket';
 import {
   createTestChat,
   createTestGroup,

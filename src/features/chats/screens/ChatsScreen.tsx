@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { QueryView } from '../../../shared/components/QueryView';
 import { Screen } from '../../../shared/components/Screen';
@@ -53,7 +52,7 @@ export function ChatsScreen(): ReactElement {
       />
       <QueryView query={conversationsQuery}>
         {conversations => (
-          <FlashList
+          <FlatList
             // Each filter starts at the top of its list.
             key={filter}
             data={selectConversations(conversations, filter, searchText)}
@@ -64,7 +63,6 @@ export function ChatsScreen(): ReactElement {
             refreshControl={refreshControl}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{ flexGrow: 1, paddingBottom: tabBarClearance }}
           />
         )}
