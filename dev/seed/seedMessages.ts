@@ -5,8 +5,8 @@ import { subMinutes } from 'date-fns/subMinutes';
 
 import type { AppContext } from '../../backend/src/context';
 import { uploadImage } from '../../backend/src/modules/images/images.service';
-import { markChatRead } from '../../backend/src/modules/messages/messages.service';
 import { sendMessages } from '../../backend/src/modules/messages/messageSending.service';
+import { markChatsRead } from '../../backend/src/modules/messages/readReceipts.service';
 import { setReaction } from '../../backend/src/modules/reactions/reactions.service';
 import { createFakeClock, type FakeClock } from '../fakes/backend/fakeClock';
 import { drawArtwork, type ArtworkName } from './artwork';
@@ -71,7 +71,7 @@ export async function seedMessages(
       },
     ]);
     if (typeof outcome !== 'string') throw outcome;
-    await markChatRead(context, senderId, { chatId, messageId: outcome });
+    await markChatsRead(context, [{ userId: senderId, chatId, messageId: outcome }]);
     await seedReactions(context, outcome, reactions);
     await seedMessages(context, chatId, replies, outcome);
   }

@@ -1,13 +1,13 @@
 import { linkPaths } from '@samesky/contract';
 import { screen } from '@testing-library/react-native';
 
+import { openMessageActions, sendText } from '../app/conversationInteractions';
 import { pressButton } from '../app/interactions';
 import { launchTestApp } from '../app/testDevice';
 import { setUpTestBackend } from '../backend/testBackend';
 import { createTestGroup, setTestRole } from '../factories/chats';
+import { storeMessages } from '../factories/storeMessages';
 import { createTestUser } from '../factories/users';
-import { openMessageActions, sendText } from '../fake-socket-server/conversationInteractions';
-import { storeMessages } from '../fake-socket-server/storeMessages';
 
 const ROOT_TEXT = 'From the end of the pier';
 

@@ -1,5 +1,6 @@
 import type { Capture, Coordinates } from '@samesky/contract';
 
+import type { TextRow } from '../../backend/src/labeler/photoReading';
 import { createTestJpeg } from './images';
 import type { TestUser } from './users';
 
@@ -10,4 +11,9 @@ export async function createTestCapture(
 ): Promise<Capture> {
   const file = await createTestJpeg();
   return (await user.postImage('/captures', file, { ...coordinates }).expect(201)).body;
+}
+
+/** A clearly legible row of a title, unless `fields` says otherwise. */
+export function createTextRow(text: string, fields: Partial<TextRow> = {}): TextRow {
+  return { text, relativeSize: 1, confidence: 1, isTitle: true, ...fields };
 }

@@ -37,7 +37,7 @@ export async function startMessagingClient(adapters: Adapters, user: TestUser, c
     renderedRowCounts.push(messages.length);
     return {
       ...useMessaging(),
-      socket: useAccountServices().socket,
+      ...useAccountServices(),
       queryClient: useQueryClient(),
       // Spreading the result subscribes the hook to all of its fields.
       history: { ...history },
@@ -46,7 +46,7 @@ export async function startMessagingClient(adapters: Adapters, user: TestUser, c
   }
 
   const { result, unmount } = renderHook(useOpenChat, { wrapper: Providers });
-  const { outbox, queryClient, socket, subscriptions } = result.current;
+  const { addSubscription, cache, outbox, queryClient, socket } = result.current;
 
   function getRows() {
     return result.current.messages;
@@ -66,7 +66,8 @@ export async function startMessagingClient(adapters: Adapters, user: TestUser, c
     renderedRowCounts,
     sessionStore,
     socket,
-    subscriptions,
+    subscribeToChat: (id: string) =>
+      addSubscription({ kind: 'chat', id, onAnswered: () => cache.refetchChat(id) }),
     unmount,
     waitUntilSynced,
     getRows,

@@ -3,6 +3,7 @@ import { hasErrorCode } from '../../shared/api/apiError';
 import { createConnectionStore } from '../../shared/api/connectionStore';
 import { createHttpClient } from '../../shared/api/httpClient';
 import { createSocketClient } from '../../shared/api/socketClient';
+import { createSubscriber } from '../../shared/api/subscriptions';
 import { showErrorToast } from '../../shared/components/Toast';
 import type { AccountServices } from '../../shared/session/AccountContext';
 import { createAccountStorage } from '../../shared/session/accountStorage';
@@ -40,6 +41,7 @@ export function createAccountServices(
 
   return {
     accountStorage: createAccountStorage(storage, userId ?? 'anonymous', isAccountCurrent),
+    addSubscription: createSubscriber(socket),
     connectionStore,
     http,
     sessionStore,

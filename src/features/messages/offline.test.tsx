@@ -1,14 +1,11 @@
 import { linkPaths } from '@samesky/contract';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { sendText, waitUntilTextIsGone } from '../../../test/app/conversationInteractions';
 import { launchTestApp } from '../../../test/app/testDevice';
 import { setUpTestBackend } from '../../../test/backend/testBackend';
 import { createTestGroup, createTestMember, setTestRole } from '../../../test/factories/chats';
-import {
-  sendText,
-  waitUntilTextIsGone,
-} from '../../../test/fake-socket-server/conversationInteractions';
-import { storeMessages } from '../../../test/fake-socket-server/storeMessages';
+import { storeMessages } from '../../../test/factories/storeMessages';
 import { SESSION_STORAGE_KEY } from '../../shared/session/sessionStore';
 
 const RECENT_TEXT = 'From the end of the pier';

@@ -4,21 +4,29 @@ import { isTransientError } from '../api/apiError';
 import { ErrorState } from './ErrorState';
 import { ListSkeleton } from './Skeleton';
 
+interface QueryResult<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch(): unknown;
+}
+
 interface QueryViewProps<Data> {
-  query: { data: Data | undefined; error: Error | null; refetch(): unknown };
+  query: QueryResult<Data>;
   skeleton?: ReactNode;
   children(data: Data): ReactNode;
 }
 
 /** Cached data stays visible while the server is unreachable, but not once it has refused. */
+export function getShownData<Data>({ data, error }: QueryResult<Data>): Data | undefined {
+  return error && !isTransientError(error) ? undefined : data;
+}
+
 export function QueryView<Data>({
   query,
   skeleton = <ListSkeleton />,
   children,
 }: QueryViewProps<Data>): ReactNode {
-  const { data, error, refetch } = query;
-  if (error && (data === undefined || !isTransientError(error))) {
-    return <ErrorState error={error} onRetry={refetch} />;
-  }
-  return data === undefined ? skeleton : children(data);
+  const data = getShownData(query);
+  if (data !== undefined) return children(data);
+  return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton;
 }

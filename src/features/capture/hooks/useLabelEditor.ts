@@ -2,6 +2,7 @@ import { LABEL_MAX_COUNT, type Capture } from '@samesky/contract';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { difference, union, without } from 'es-toolkit/array';
 
+import { restartQueries } from '../../../shared/api/liveQueries';
 import { useHttp } from '../../../shared/session/AccountContext';
 import { updateCapture } from '../services/captureService';
 import { captureKeys } from './captureKeys';
@@ -30,8 +31,7 @@ export function useLabelEditor(capture: Capture): LabelEditor {
       queryClient.setQueryData(captureKeys.capture(capture.id), updatedCapture);
       void queryClient.invalidateQueries({ queryKey: captureKeys.recent() });
       // Invalidation alone would reuse a first fetch that is still running with the old labels.
-      await queryClient.cancelQueries({ queryKey: captureKeys.suggestions(capture.id) });
-      await queryClient.invalidateQueries({ queryKey: captureKeys.suggestions(capture.id) });
+      await restartQueries(queryClient, { queryKey: captureKeys.suggestions(capture.id) });
     },
   });
 

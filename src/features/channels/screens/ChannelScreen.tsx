@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { BackButton } from '../../../shared/components/BackButton';
-import { QueryView } from '../../../shared/components/QueryView';
+import { getShownData, QueryView } from '../../../shared/components/QueryView';
 import { Screen } from '../../../shared/components/Screen';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { ChannelBackdrop } from '../components/ChannelBackdrop';
@@ -11,7 +11,6 @@ import { ChannelSkeleton } from '../components/ChannelSkeletons';
 import { useChannel } from '../hooks/useChannel';
 import { useChannelSubscription } from '../hooks/useChannelSubscription';
 import { usePosts } from '../hooks/usePosts';
-import { getShownData } from '../services/getShownData';
 
 export function ChannelScreen({ route }: ScreenProps<'Channel'>): ReactElement {
   const { channelId } = route.params;

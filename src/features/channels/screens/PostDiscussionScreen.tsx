@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryView } from '../../../shared/components/QueryView';
+import { getShownData, QueryView } from '../../../shared/components/QueryView';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { Discussion } from '../components/Discussion';
 import { DiscussionHeader } from '../components/DiscussionHeader';
 import { usePost } from '../hooks/usePosts';
-import { getShownData } from '../services/getShownData';
 
 export function PostDiscussionScreen({ route }: ScreenProps<'PostDiscussion'>): ReactElement {
   const { t } = useTranslation('channels');

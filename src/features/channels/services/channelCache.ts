@@ -8,8 +8,8 @@ import {
 } from '@samesky/contract';
 import type { QueryClient, QueryFilters } from '@tanstack/react-query';
 
+import { updateLiveQuery } from '../../../shared/api/liveQueries';
 import { queryKeys } from '../../../shared/api/queryKeys';
-import { updateQueryData } from './updateQueryData';
 
 /** Matches the queries of a channel, of its posts and of their discussion chats. */
 function createChannelFilters(channelId: string): QueryFilters {
@@ -47,7 +47,7 @@ export function updateCachedChannel(
   channelId: string,
   changes: Partial<Channel>,
 ): void {
-  updateQueryData<Channel>(queryClient, queryKeys.channel(channelId), channel => ({
+  updateLiveQuery<Channel>(queryClient, queryKeys.channel(channelId), channel => ({
     ...channel,
     ...changes,
   }));
@@ -62,7 +62,7 @@ function createLastPost(
 
 export function addPostToChannelList(queryClient: QueryClient, post: Post): void {
   const { channelId, sequence } = post;
-  updateQueryData<ChannelListItem[]>(queryClient, queryKeys.channelList(), channels =>
+  updateLiveQuery<ChannelListItem[]>(queryClient, queryKeys.channelList(), channels =>
     channels.map(channel => {
       if (channel.id !== channelId || sequence <= (channel.lastPost?.sequence ?? 0)) return channel;
       return {
@@ -76,7 +76,7 @@ export function addPostToChannelList(queryClient: QueryClient, post: Post): void
 }
 
 export function updatePostInChannelList(queryClient: QueryClient, content: PostContent): void {
-  updateQueryData<ChannelListItem[]>(queryClient, queryKeys.channelList(), channels =>
+  updateLiveQuery<ChannelListItem[]>(queryClient, queryKeys.channelList(), channels =>
     channels.map(channel =>
       channel.lastPost?.id === content.id
         ? { ...channel, lastPost: createLastPost(content, channel.lastPost.sequence) }

@@ -2,11 +2,11 @@ import type { Channel, DiscussionEvent, Page, Post, PostContent } from '@samesky
 import type { InfiniteData, QueryClient, QueryFilters } from '@tanstack/react-query';
 import { orderBy } from 'es-toolkit/array';
 
+import { updateLiveQuery } from '../../../shared/api/liveQueries';
 import { flattenPages } from '../../../shared/api/pagination';
 import { queryKeys } from '../../../shared/api/queryKeys';
 import { addPostToChannelList, findChannelListItem, updatePostInChannelList } from './channelCache';
 import { channelKeys } from './channelKeys';
-import { updateQueryData } from './updateQueryData';
 
 // A change arrives twice, in either order: in a response and in an event. Each function here gives
 // the same result when it is repeated.
@@ -37,8 +37,8 @@ function updateCachedPost(
   { channelId, postId }: PostIds,
   update: (post: Post) => Post,
 ): void {
-  updateQueryData(queryClient, channelKeys.post(postId), update);
-  updateQueryData<PostPages>(queryClient, channelKeys.posts(channelId), data =>
+  updateLiveQuery(queryClient, channelKeys.post(postId), update);
+  updateLiveQuery<PostPages>(queryClient, channelKeys.posts(channelId), data =>
     mapPages(data, posts => posts.map(post => (post.id === postId ? update(post) : post))),
   );
 }
@@ -59,7 +59,7 @@ export function invalidatePostLists(queryClient: QueryClient): Promise<void> {
 }
 
 export function applyNewPost(queryClient: QueryClient, post: Post): void {
-  updateQueryData<PostPages>(queryClient, channelKeys.posts(post.channelId), data => {
+  updateLiveQuery<PostPages>(queryClient, channelKeys.posts(post.channelId), data => {
     if (flattenPages(data).some(({ id }) => id === post.id)) return data;
     return mapPages(data, (posts, pageIndex) =>
       pageIndex === 0 ? orderBy([post, ...posts], ['sequence'], ['desc']) : posts,
@@ -77,10 +77,10 @@ export function applyPostEdit(queryClient: QueryClient, content: PostContent): v
 }
 
 export function applyPostDeletion(queryClient: QueryClient, { channelId, postId }: PostIds): void {
-  updateQueryData<PostPages>(queryClient, channelKeys.posts(channelId), data =>
+  updateLiveQuery<PostPages>(queryClient, channelKeys.posts(channelId), data =>
     mapPages(data, posts => posts.filter(post => post.id !== postId)),
   );
-  updateQueryData<Channel>(queryClient, queryKeys.channel(channelId), channel =>
+  updateLiveQuery<Channel>(queryClient, queryKeys.channel(channelId), channel =>
     channel.pinnedPostId === postId ? { ...channel, pinnedPostId: null } : channel,
   );
   void queryClient.resetQueries({ queryKey: channelKeys.post(postId) });

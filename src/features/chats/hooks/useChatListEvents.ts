@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 
+import { updateLiveQuery } from '../../../shared/api/liveQueries';
 import { queryKeys } from '../../../shared/api/queryKeys';
 import { useSocketEvent } from '../../../shared/api/useSocketEvent';
 import { useCurrentUser } from '../../../shared/session/useSession';
@@ -20,10 +21,8 @@ export function useChatListEvents(): void {
   const queryKey = queryKeys.chatList();
 
   function updateChat(chatId: string, update: (chat: LiveChat) => LiveChat): void {
-    if (!findListedChat(queryClient, chatId)) return;
-    queryClient.setQueryData<LiveChat[]>(
-      queryKey,
-      chats => chats && updateListItem(chats, chatId, update),
+    updateLiveQuery<LiveChat[]>(queryClient, queryKey, chats =>
+      updateListItem(chats, chatId, update),
     );
   }
 

@@ -5,6 +5,7 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
+import { restartQueries } from '../../../shared/api/liveQueries';
 import { cursorPagination, flattenPages } from '../../../shared/api/pagination';
 import { queryKeys } from '../../../shared/api/queryKeys';
 import { useSocketEvent } from '../../../shared/api/useSocketEvent';
@@ -32,8 +33,7 @@ export function useDmRequestEvents(): void {
 
   async function refetchRequests(): Promise<void> {
     // Invalidation alone would reuse a first fetch that started before the event.
-    await queryClient.cancelQueries({ queryKey: queryKeys.dmRequests() });
-    await queryClient.invalidateQueries({ queryKey: queryKeys.dmRequests() });
+    await restartQueries(queryClient, { queryKey: queryKeys.dmRequests() });
   }
 
   useSocketEvent('dm.request', refetchRequests);

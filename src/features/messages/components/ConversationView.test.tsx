@@ -2,6 +2,11 @@ import { linkPaths, type CreateChatRequest } from '@samesky/contract';
 import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 
 import {
+  openMessageActions,
+  sendText,
+  waitUntilTextIsGone,
+} from '../../../../test/app/conversationInteractions';
+import {
   enterText,
   pressButton,
   pressControl,
@@ -17,13 +22,8 @@ import {
 import { createTestGroup, setTestRole } from '../../../../test/factories/chats';
 import { createTestDm } from '../../../../test/factories/dmRequests';
 import { uploadTestImage } from '../../../../test/factories/images';
+import { storeMessages } from '../../../../test/factories/storeMessages';
 import { createTestUser } from '../../../../test/factories/users';
-import {
-  openMessageActions,
-  sendText,
-  waitUntilTextIsGone,
-} from '../../../../test/fake-socket-server/conversationInteractions';
-import { storeMessages } from '../../../../test/fake-socket-server/storeMessages';
 
 const ADMIN_TEXT = 'Ten more minutes of this';
 

@@ -6,9 +6,9 @@ import { enterText, pressButton } from '../../../../test/app/interactions';
 import { launchTestApp } from '../../../../test/app/testDevice';
 import { setUpTestBackend } from '../../../../test/backend/testBackend';
 import { createTestGroup } from '../../../../test/factories/chats';
+import { storeMessages } from '../../../../test/factories/storeMessages';
 import { buildMessage, buildTexts } from '../../../../test/fake-socket-server/eventPayloads';
 import { startFakeSocketServer } from '../../../../test/fake-socket-server/fakeSocketServer';
-import { storeMessages } from '../../../../test/fake-socket-server/storeMessages';
 import { MessageBubble } from './MessageBubble';
 
 const backend = setUpTestBackend('memory');

@@ -1,6 +1,7 @@
 import type { Chat } from '@samesky/contract';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
+import { restartQueries } from '../../../shared/api/liveQueries';
 import { queryKeys } from '../../../shared/api/queryKeys';
 import { useSocketEvent } from '../../../shared/api/useSocketEvent';
 import { useHttp } from '../../../shared/session/AccountContext';
@@ -31,10 +32,8 @@ export function useChat(chatId: string, listedChat?: Chat): UseQueryResult<Chat>
 export function useChatRefresh(): void {
   const queryClient = useQueryClient();
 
-  async function refetchChat({ chatId }: { chatId: string }): Promise<void> {
-    const filters = { queryKey: queryKeys.chat(chatId), exact: true };
-    await queryClient.cancelQueries(filters);
-    await queryClient.invalidateQueries(filters);
+  function refetchChat({ chatId }: { chatId: string }): Promise<void> {
+    return restartQueries(queryClient, { queryKey: queryKeys.chat(chatId), exact: true });
   }
 
   useSocketEvent('chat.joined', refetchChat);

@@ -3,6 +3,7 @@ import { waitFor } from '@testing-library/react-native';
 import { createFakeAdapters } from '../../../../dev/fakes/app/createFakeAdapters';
 import { setUpTestBackend } from '../../../../test/backend/testBackend';
 import { createTestGroup } from '../../../../test/factories/chats';
+import { storeMessages } from '../../../../test/factories/storeMessages';
 import { addTestEmail, createTestUser, signInTestUser } from '../../../../test/factories/users';
 import { buildMessage, buildTexts } from '../../../../test/fake-socket-server/eventPayloads';
 import { startFakeSocketServer } from '../../../../test/fake-socket-server/fakeSocketServer';
@@ -10,7 +11,6 @@ import {
   startMessagingClient,
   type MessagingClient,
 } from '../../../../test/fake-socket-server/messagingClient';
-import { storeMessages } from '../../../../test/fake-socket-server/storeMessages';
 import { HISTORY_PAGE_SIZE } from '../store/history';
 
 const backend = setUpTestBackend('memory');
@@ -170,9 +170,9 @@ describe('subscriptions', () => {
   it('unsubscribes only when the last view of a chat closes', async () => {
     const { client, server } = await openChat();
     const [sharedChatId, otherChatId] = [crypto.randomUUID(), crypto.randomUUID()];
-    client.subscriptions.subscribeToChat(sharedChatId);
-    const closeThread = client.subscriptions.subscribeToChat(sharedChatId);
-    const closeOtherChat = client.subscriptions.subscribeToChat(otherChatId);
+    client.subscribeToChat(sharedChatId);
+    const closeThread = client.subscribeToChat(sharedChatId);
+    const closeOtherChat = client.subscribeToChat(otherChatId);
 
     closeThread();
     closeOtherChat();
@@ -184,7 +184,7 @@ describe('subscriptions', () => {
     const { admin, chat, client } = await openChat();
     await storeMessages(admin, chat, buildTexts(1));
 
-    client.subscriptions.subscribeToChat(chat.id);
+    client.subscribeToChat(chat.id);
 
     await waitFor(() => expect(client.getTexts()).toEqual(buildTexts(1)));
   });

@@ -8,7 +8,7 @@ import { useEffect } from 'react';
 
 import { isTransientError } from '../../../shared/api/apiError';
 import { cursorPagination } from '../../../shared/api/pagination';
-import { useHttp } from '../../../shared/session/AccountContext';
+import { useAccountServices } from '../../../shared/session/AccountContext';
 import { fetchMessagePage } from '../services/messageService';
 import { HISTORY_PAGE_SIZE, listVisibleMessages } from '../store/history';
 import { messageKeys } from '../store/messageKeys';
@@ -29,13 +29,18 @@ export function useHistory(
   { id: chatId, kind, role }: Chat,
   parentId: string | null,
 ): HistoryQuery {
-  const http = useHttp();
-  const { cache, subscriptions } = useMessaging();
+  const { addSubscription, http } = useAccountServices();
+  const { cache } = useMessaging();
 
   // Members receive a chat's events unasked. A discussion has no members.
   useEffect(() => {
-    if (role === null || kind === 'postDiscussion') return subscriptions.subscribeToChat(chatId);
-  }, [chatId, kind, role, subscriptions]);
+    if (role !== null && kind !== 'postDiscussion') return;
+    return addSubscription({
+      kind: 'chat',
+      id: chatId,
+      onAnswered: () => cache.refetchChat(chatId),
+    });
+  }, [addSubscription, cache, chatId, kind, role]);
 
   const history = useInfiniteQuery({
     ...cursorPagination,

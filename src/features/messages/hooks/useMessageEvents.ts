@@ -6,7 +6,7 @@ import { messageKeys } from '../store/messageKeys';
 import { applyReactionEvent, applyThreadCount } from '../store/messageUpdates';
 import type { Messaging } from './useMessaging';
 
-export function useMessageEvents({ cache, outbox, subscriptions }: Messaging): void {
+export function useMessageEvents({ cache, outbox }: Messaging): void {
   const { accountStorage } = useAccountServices();
   const userId = useCurrentUser().id;
   const { removeEntry } = outbox.getState();
@@ -14,7 +14,6 @@ export function useMessageEvents({ cache, outbox, subscriptions }: Messaging): v
   // `useConnection` refetches every open query after this, which is the catch-up.
   useSocketEvent('connect', () => {
     cache.dropOlderPages({ queryKey: messageKeys.allHistories() });
-    subscriptions.renewSubscriptions();
   });
 
   useSocketEvent('message.new', ({ chatId, messages }) => {

@@ -1,6 +1,5 @@
 import { createContext, useContext } from 'react';
 
-import type { ChatSubscriptions } from '../services/chatSubscriptions';
 import type { MessageCache } from '../store/messageCache';
 import type { OutboxStore } from '../store/outboxStore';
 
@@ -8,7 +7,6 @@ import type { OutboxStore } from '../store/outboxStore';
 export interface Messaging {
   cache: MessageCache;
   outbox: OutboxStore;
-  subscriptions: ChatSubscriptions;
 }
 
 export const MessagingContext = createContext<Messaging | null>(null);

@@ -5,11 +5,11 @@ import { createFakeAdapters } from '../../../../dev/fakes/app/createFakeAdapters
 import { createFakePhoto } from '../../../../dev/fakes/app/fakeImages';
 import { setUpTestBackend } from '../../../../test/backend/testBackend';
 import { createTestChat } from '../../../../test/factories/chats';
+import { storeMessages } from '../../../../test/factories/storeMessages';
 import { createTestUser } from '../../../../test/factories/users';
 import { buildMessage, buildTexts } from '../../../../test/fake-socket-server/eventPayloads';
 import { startFakeSocketServer } from '../../../../test/fake-socket-server/fakeSocketServer';
 import { startMessagingClient } from '../../../../test/fake-socket-server/messagingClient';
-import { storeMessages } from '../../../../test/fake-socket-server/storeMessages';
 
 const READ_ONLY: ErrorBody = { code: 'READ_ONLY', message: 'A subscriber cannot post' };
 const RATE_LIMITED: ErrorBody = { code: 'RATE_LIMITED', message: 'Rate limit exceeded' };

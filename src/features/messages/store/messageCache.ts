@@ -1,7 +1,7 @@
 import type { Message } from '@samesky/contract';
 import type { QueryClient, QueryFilters, QueryKey } from '@tanstack/react-query';
 
-import type { Unsubscribe } from '../../../platform/adapters';
+import { restartQueries, updateLiveQueries } from '../../../shared/api/liveQueries';
 import { flattenPages } from '../../../shared/api/pagination';
 import {
   EMPTY_HISTORY,
@@ -10,7 +10,6 @@ import {
   updateMessage,
   type History,
 } from './history';
-import { createLiveQueries } from './liveQueries';
 import { messageKeys } from './messageKeys';
 import { applyDeletion } from './messageUpdates';
 
@@ -19,7 +18,6 @@ const REFETCH_MAX_PAGES = 5;
 
 /** Every write to the cached histories and thread roots. */
 export interface MessageCache {
-  startReplayingUpdates(): Unsubscribe;
   findTopLevelMessage(chatId: string, messageId: string): Message | undefined;
   addMessages(chatId: string, messages: Message[]): void;
   changeMessage(chatId: string, messageId: string, update: (message: Message) => Message): void;
@@ -33,7 +31,6 @@ export interface MessageCache {
 }
 
 export function createMessageCache(queryClient: QueryClient): MessageCache {
-  const { updateQueries, startReplayingUpdates } = createLiveQueries(queryClient);
   // A late or repeated `message.new` must not restore a deleted message.
   const deletedMessageIds = new Set<string>();
 
@@ -42,14 +39,18 @@ export function createMessageCache(queryClient: QueryClient): MessageCache {
     messageId: string,
     update: (message: Message) => Message,
   ): void {
-    updateQueries<History>({ queryKey: messageKeys.chatHistories(chatId) }, history =>
-      updateMessage(history, messageId, update),
+    updateLiveQueries<History>(
+      queryClient,
+      { queryKey: messageKeys.chatHistories(chatId) },
+      history => updateMessage(history, messageId, update),
     );
-    updateQueries({ queryKey: messageKeys.threadRoot(chatId, messageId) }, update);
+    updateLiveQueries(queryClient, { queryKey: messageKeys.threadRoot(chatId, messageId) }, update);
   }
 
   function dropOlderPages(filters: QueryFilters, keptPageCount = 1): void {
-    updateQueries<History>(filters, history => keepNewestPages(history, keptPageCount));
+    updateLiveQueries<History>(queryClient, filters, history =>
+      keepNewestPages(history, keptPageCount),
+    );
   }
 
   function insertReceivedMessage(history: History, message: Message): History {
@@ -59,19 +60,12 @@ export function createMessageCache(queryClient: QueryClient): MessageCache {
     );
   }
 
-  /** Invalidation alone would reuse a first fetch that is already in flight. */
-  async function restartQueries(queryKey: QueryKey): Promise<void> {
-    await queryClient.cancelQueries({ queryKey });
-    await queryClient.invalidateQueries({ queryKey });
-  }
-
   function refetchHistories(queryKey: QueryKey): void {
     dropOlderPages({ queryKey }, REFETCH_MAX_PAGES);
-    void restartQueries(queryKey);
+    void restartQueries(queryClient, { queryKey });
   }
 
   return {
-    startReplayingUpdates,
     changeMessage,
     dropOlderPages,
 
@@ -84,7 +78,7 @@ export function createMessageCache(queryClient: QueryClient): MessageCache {
       for (const parentId of new Set(messages.map(message => message.parentId))) {
         const siblings = messages.filter(message => message.parentId === parentId);
         const queryKey = messageKeys.history(chatId, parentId);
-        updateQueries<History>({ queryKey }, history =>
+        updateLiveQueries<History>(queryClient, { queryKey }, history =>
           siblings.reduce(insertReceivedMessage, history),
         );
         dropOlderPages({ queryKey, type: 'inactive' });
@@ -98,22 +92,26 @@ export function createMessageCache(queryClient: QueryClient): MessageCache {
 
     refetchChat(chatId) {
       refetchHistories(messageKeys.chatHistories(chatId));
-      void restartQueries(messageKeys.chatThreadRoots(chatId));
+      void restartQueries(queryClient, { queryKey: messageKeys.chatThreadRoots(chatId) });
     },
 
     refetchAllChats() {
       refetchHistories(messageKeys.allHistories());
-      void restartQueries(messageKeys.allThreadRoots());
+      void restartQueries(queryClient, { queryKey: messageKeys.allThreadRoots() });
     },
 
     clearChat(chatId) {
-      updateQueries({ queryKey: messageKeys.chatHistories(chatId) }, () => EMPTY_HISTORY);
+      updateLiveQueries(
+        queryClient,
+        { queryKey: messageKeys.chatHistories(chatId) },
+        () => EMPTY_HISTORY,
+      );
       for (const queryKey of [
         messageKeys.chatHistories(chatId),
         messageKeys.chatThreadRoots(chatId),
       ]) {
         queryClient.removeQueries({ queryKey, type: 'inactive' });
-        void restartQueries(queryKey);
+        void restartQueries(queryClient, { queryKey });
       }
     },
   };

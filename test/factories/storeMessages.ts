@@ -1,8 +1,8 @@
 import type { SendMessagePayload } from '@samesky/contract';
 
 import { connectTestSocket } from '../backend/testSocket';
-import { sendTestMessage } from '../factories/messages';
-import type { TestUser } from '../factories/users';
+import { sendTestMessage } from './messages';
+import type { TestUser } from './users';
 
 /** Sends `texts` straight to the backend, so that no fake socket server announces them. */
 export async function storeMessages(

@@ -1,6 +1,6 @@
 import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 
-import { enterText, pressButton } from '../app/interactions';
+import { enterText, pressButton } from './interactions';
 
 export async function sendText(text: string, inputLabel = 'Message') {
   await enterText(inputLabel, text);
