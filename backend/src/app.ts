@@ -16,7 +16,14 @@ import { registerPostEvents } from './modules/posts/posts.socket';
 import { registerSelfieEvents } from './modules/selfie/selfie.socket';
 import { createAppLinkRouter } from './modules/system/appLinks.router';
 import { acceptConnections } from './realtime/acceptConnections';
+import { drainConnections } from './realtime/connections';
 import { createTaskTracker } from './taskTracker';
+
+/** Longer than a proxy's usual 60 s, so that the proxy never reuses a connection as it closes. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+/** Room for a crowd that connects at once. The default is 511. */
+const CONNECTION_BACKLOG = 4096;
+const IDLE_CONNECTION_CHECK_MS = 20;
 
 export interface App {
   context: AppContext;
@@ -32,7 +39,7 @@ function createRequestHandler(context: AppContext, webHandler?: RequestHandler):
   handler.set('etag', false);
   handler.use(createSecurityHeaders(context.config.publicUrl));
   handler.use(compression());
-  handler.use('/api', createRequestLogger(context.logger), createApiRouter(context));
+  handler.use('/api', createRequestLogger(context), createApiRouter(context));
   handler.use('/.well-known', createAppLinkRouter(context.config));
   if (webHandler) handler.use(webHandler);
   handler.use(createErrorHandler(context.logger));
@@ -42,7 +49,10 @@ function createRequestHandler(context: AppContext, webHandler?: RequestHandler):
 /** `webHandler` serves the web version on every path that the API does not use. */
 export function createApp(dependencies: AppDependencies, webHandler?: RequestHandler): App {
   const context: AppContext = { ...dependencies, tasks: createTaskTracker(dependencies.logger) };
-  const httpServer = createServer(createRequestHandler(context, webHandler));
+  const httpServer = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    createRequestHandler(context, webHandler),
+  );
 
   context.io.attach(httpServer);
   acceptConnections(context);
@@ -55,14 +65,19 @@ export function createApp(dependencies: AppDependencies, webHandler?: RequestHan
     context,
 
     async listen(port, host) {
-      httpServer.listen(port, host);
+      httpServer.listen({ port, host, backlog: CONNECTION_BACKLOG });
       await once(httpServer, 'listening');
       return (httpServer.address() as AddressInfo).port;
     },
 
     async close() {
-      // This also closes `httpServer`.
+      httpServer.close();
+      // A keep-alive connection would otherwise stay open after its running request.
+      const timer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CONNECTION_CHECK_MS);
+      await drainConnections(context.io, context.tasks);
+      // This also waits for the requests of `httpServer`.
       await context.io.close();
+      clearInterval(timer);
       await context.tasks.waitUntilIdle();
     },
   };

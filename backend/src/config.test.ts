@@ -35,3 +35,7 @@ it('removes the trailing slash of PUBLIC_URL', () => {
 it('trusts no proxy by default', () => {
   expect(loadConfig(REQUIRED_VARIABLES).trustProxy).toBe(0);
 });
+
+it('serves metrics on loopback by default', () => {
+  expect(loadConfig(REQUIRED_VARIABLES).metricsHost).toBe('127.0.0.1');
+});

@@ -24,6 +24,7 @@ const environmentSchema = z.object({
   IMAGE_DIRECTORY: z.string(),
   HOST: z.string().optional(),
   PORT: portSchema.default(3000),
+  METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: portSchema.optional(),
   REDIS_URL: z.url({ protocol: /^rediss?$/ }).optional(),
   TRUST_PROXY: z
@@ -76,6 +77,7 @@ export interface ServerConfig extends AppConfig {
   imageDirectory: string;
   host?: string;
   port: number;
+  metricsHost: string;
   metricsPort?: number;
   redisUrl?: string;
 }
@@ -102,6 +104,7 @@ export function loadConfig(environment: NodeJS.ProcessEnv): ServerConfig {
     imageDirectory: variables.IMAGE_DIRECTORY,
     host: variables.HOST,
     port: variables.PORT,
+    metricsHost: variables.METRICS_HOST,
     metricsPort: variables.METRICS_PORT,
     redisUrl: variables.REDIS_URL,
     trustProxy: variables.TRUST_PROXY,

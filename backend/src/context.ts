@@ -4,6 +4,7 @@ import type { Repositories } from './database/repositories';
 import type { ProcessUpload } from './imaging/encodeUpload';
 import type { LabelPhoto } from './labeler/photoReading';
 import type { Logger } from './logger';
+import type { Metrics } from './metrics/metrics';
 import type { Mailer } from './modules/email/mailer';
 import type { ImageStore } from './modules/images/imageStore';
 import type { PushGateway } from './modules/notifications/pushGateway';
@@ -20,10 +21,13 @@ export interface AppDependencies {
   labelPhoto: LabelPhoto;
   logger: Logger;
   mailer: Mailer;
+  metrics?: Metrics;
   processUpload: ProcessUpload;
   pushGateway: PushGateway;
   rateLimiter: RateLimiter;
   repositories: Repositories;
+  /** On connections that only message sends use, so that a crowd's requests cannot delay them. */
+  sendRepositories?: Repositories;
 }
 
 /** The first parameter of every service function. */

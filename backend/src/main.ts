@@ -11,15 +11,21 @@ import { JOBS } from './jobs/jobs';
 import { scheduleJobs } from './jobs/scheduler';
 import { startLabelerPool } from './labeler/labelerPool';
 import { createLogger } from './logger';
+import { createMetrics } from './metrics/metrics';
+import { startMetricsServer } from './metrics/metricsServer';
 import { createSmtpMailer } from './modules/email/mailer';
 import { createDiskImageStore } from './modules/images/imageStore';
 import { createStoredPushGateway } from './modules/notifications/storedPushGateway';
 import { BACKEND_DIRECTORY } from './paths';
 import { createRateLimiter } from './rateLimiter';
 import { createSocketServer } from './realtime/socketServer';
+import { connectRedis } from './redis/connectRedis';
+import { watchCluster } from './redis/watchCluster';
 import { exitWithError, handleShutdownSignals } from './shutdown';
 
 const WEB_DIRECTORY = path.join(BACKEND_DIRECTORY, '../dist/web');
+/** A batch of sends runs up to four queries at once. */
+const SEND_POOL_SIZE = { min: 4, max: 4 };
 
 async function main(): Promise<void> {
   const config = loadConfig(process.env);
@@ -29,7 +35,10 @@ async function main(): Promise<void> {
   await migrateDatabase(config.databaseUrl, logger);
 
   const repositories = createPostgresRepositories(pool);
+  const sendPool = createPool(config.databaseUrl, logger, SEND_POOL_SIZE);
   const io = createSocketServer();
+  const redis = config.redisUrl ? await connectRedis(config.redisUrl, io, logger) : undefined;
+  const metrics = createMetrics({ io, pools: { general: pool, send: sendPool }, redis });
   const imageStore = await createDiskImageStore(config.imageDirectory);
   const labelerPool = await startLabelerPool(logger);
   const app = createApp(
@@ -41,14 +50,25 @@ async function main(): Promise<void> {
       labelPhoto: labelerPool.labelPhoto,
       logger,
       mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
+      metrics,
       processUpload: labelerPool.processUpload,
       pushGateway: createStoredPushGateway({ clock, io, repositories }),
-      rateLimiter: createRateLimiter(config.rateLimitMultiplier),
+      rateLimiter: createRateLimiter(config.rateLimitMultiplier, redis),
       repositories,
+      sendRepositories: createPostgresRepositories(sendPool),
     },
     createWebRouter(WEB_DIRECTORY),
   );
 
+  const stopWatchingCluster = redis && watchCluster(app.context, redis);
+  if (config.metricsPort !== undefined) {
+    const { address, port } = await startMetricsServer(
+      metrics.registry,
+      config.metricsPort,
+      config.metricsHost,
+    );
+    logger.info({ address, port }, 'Serving metrics');
+  }
   const port = await app.listen(config.port, config.host);
   const stopJobs = scheduleJobs(app.context, JOBS);
   logger.info({ port }, 'Listening');
@@ -56,7 +76,8 @@ async function main(): Promise<void> {
   handleShutdownSignals(logger, async () => {
     stopJobs();
     await app.close();
-    await Promise.all([labelerPool.close(), pool.end()]);
+    stopWatchingCluster?.();
+    await Promise.all([labelerPool.close(), pool.end(), sendPool.end(), redis?.close()]);
   });
 }
 

@@ -2,6 +2,7 @@ import type {
   MessageRecord,
   MessageRepository,
   MessageView,
+  ReadCursor,
 } from '../../backend/src/modules/messages/messages.repository';
 import { hasBlocked } from './blocks.memory';
 import { copyRow, type MemoryTables } from './memoryTables';
@@ -36,6 +37,15 @@ export function createMemoryMessageRepository(tables: MemoryTables): MessageRepo
     };
   }
 
+  function advanceReadCursor({ chatId, userId, sequence }: ReadCursor, readAt: Date): boolean {
+    const cursor = [...tables.memberships, ...tables.discussionReads].find(
+      row => row.chatId === chatId && row.userId === userId,
+    );
+    if (!cursor || cursor.lastReadSequence >= sequence) return false;
+    Object.assign(cursor, { lastReadSequence: sequence, lastReadAt: readAt });
+    return true;
+  }
+
   return {
     listMessagesById: async messageIds =>
       tables.messages.filter(({ id }) => messageIds.includes(id)).map(message => ({ ...message })),
@@ -54,16 +64,7 @@ export function createMemoryMessageRepository(tables: MemoryTables): MessageRepo
         .reverse()
         .map(message => createMessageView(message, viewerId)),
 
-    async advanceReadCursor({ chatId, userId, sequence }, readAt) {
-      const cursor = [...tables.memberships, ...tables.discussionReads].find(
-        row => row.chatId === chatId && row.userId === userId,
-      );
-      if (!cursor || cursor.lastReadSequence >= sequence) return false;
-      Object.assign(cursor, { lastReadSequence: sequence, lastReadAt: readAt });
-      return true;
-    },
-
-    insertDiscussionCursor: async (chatId, userId) =>
-      insertDiscussionCursor(tables, { chatId, userId, lastReadSequence: 0 }),
+    advanceReadCursors: async (cursors, readAt) =>
+      cursors.filter(cursor => advanceReadCursor(cursor, readAt)),
   };
 }

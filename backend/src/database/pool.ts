@@ -1,12 +1,17 @@
-import { Pool } from 'pg';
+import { Pool, type PoolConfig } from 'pg';
 
 import type { Logger } from '../logger';
 
 /** The pool, or the one connection of a transaction. */
 export type Database = Pick<Pool, 'query'>;
 
-export function createPool(databaseUrl: string, logger: Logger): Pool {
+export function createPool(
+  databaseUrl: string,
+  logger: Logger,
+  size: Pick<PoolConfig, 'min' | 'max'> = {},
+): Pool {
   const pool = new Pool({
+    ...size,
     connectionString: databaseUrl,
     connectionTimeoutMillis: 10_000,
     // Cost estimates on large tables trigger JIT compilation that takes longer than the query.

@@ -12,7 +12,9 @@ export async function runJobIfDue(context: AppContext, job: Job): Promise<void> 
   const intervalIndex = Math.floor(context.clock.now().getTime() / intervalMs);
   const intervalStart = new Date(intervalIndex * intervalMs);
   const isClaimed = await context.repositories.jobs.claimRun(job.name, intervalStart);
-  if (isClaimed) await job.run(context);
+  if (!isClaimed) return;
+  await job.run(context);
+  context.metrics?.jobRuns.inc({ name: job.name });
 }
 
 /** Runs each job now and then once per interval. Returns the function that stops the timers. */

@@ -24,9 +24,11 @@ export function handleEvent<Payload>(
       try {
         await context.rateLimiter.enforceLimit('requestsPerUser', socket.data.userId);
         await handler(payloadSchema.parse(payload));
+        context.metrics?.socketEvents.inc({ event: eventName, outcome: 'ok' });
         sendAcknowledgement?.({ ok: true });
       } catch (error) {
         const appError = reportError(context.logger, error);
+        context.metrics?.socketEvents.inc({ event: eventName, outcome: appError.code });
         sendAcknowledgement?.({ ok: false, error: toErrorBody(appError) });
       }
     });

@@ -2,7 +2,8 @@ import { uniqBy } from 'es-toolkit';
 
 import { AppError } from '../../appError';
 import type { AppContext } from '../../context';
-import { announceMessages, type StoredMessage } from './messages.events';
+import { isRowError } from '../../errorMapping';
+import { announceMessages, announceUncertainCommit, type StoredMessage } from './messages.events';
 import type { NewMessage } from './messages.repository';
 import {
   authorizeMessage,
@@ -22,7 +23,12 @@ async function storeMessages(
 ): Promise<StoredMessage[]> {
   if (messages.length === 0) return [];
   const createdAt = context.clock.now();
-  const insertions = await context.repositories.messageSending.insertMessages(messages, createdAt);
+  const insertions = await context.repositories.messageSending
+    .insertMessages(messages, createdAt)
+    .catch((error: unknown) => {
+      if (!isRowError(error)) announceUncertainCommit(context, messages);
+      throw error;
+    });
   const insertionsById = new Map(insertions.map(insertion => [insertion.id, insertion]));
   return messages.flatMap(message => {
     const insertion = insertionsById.get(message.id);

@@ -229,4 +229,31 @@ describe('group commit', () => {
 
     expect(status).toMatchObject({ status: 'failed', retryAfterMs: expect.any(Number) });
   });
+
+  it('makes readers refetch when the outcome of a commit is unknown', async () => {
+    const { adminSocket, chatId, memberSocket } = await createTestConversation(backend);
+    jest
+      .spyOn(backend.context.repositories.messageSending, 'insertMessages')
+      .mockRejectedValueOnce(new Error('Connection terminated'));
+
+    await trySendMessage(adminSocket, { chatId });
+
+    expect(await memberSocket.waitForEvent('history.changed')).toEqual({ chatId });
+  });
+
+  it("keeps a sender's order when a rate limit check is slow", async () => {
+    const { admin, adminSocket, chatId } = await createTestConversation(backend);
+    jest
+      .spyOn(backend.context.rateLimiter, 'enforceLimit')
+      .mockImplementationOnce(adminSocket.flushEvents);
+
+    await Promise.all(
+      ['First', 'Second'].map(text => sendTestMessage(adminSocket, { chatId, text })),
+    );
+
+    expect(await listTestMessages(admin, chatId)).toMatchObject([
+      { text: 'Second' },
+      { text: 'First' },
+    ]);
+  });
 });

@@ -1,4 +1,4 @@
-import { groupBy, uniqBy } from 'es-toolkit';
+import { groupBy, retry, uniq, uniqBy } from 'es-toolkit';
 
 import type { AppContext } from '../../context';
 import { getChatRooms, getUserRoom } from '../../realtime/rooms';
@@ -8,6 +8,8 @@ import { NEW_MESSAGE_DEFAULTS } from './messages.repository';
 import { toMessage } from './messages.responses';
 import type { MessageInsertion, ThreadState } from './messageSending.repository';
 import type { AuthorizedMessage } from './sendAuthorization.service';
+
+const DATABASE_RETRY_OPTIONS = { retries: 600, delay: 1000 };
 
 export interface StoredMessage extends AuthorizedMessage, MessageInsertion {
   createdAt: Date;
@@ -77,4 +79,17 @@ export function announceMessages(context: AppContext, messages: StoredMessage[])
     announceChatMessages(context, chatId, chatMessages);
   }
   context.tasks.startTask('notifyOfMessages', () => notifyOfMessages(context, messages));
+}
+
+/**
+ * A statement whose connection failed may have committed, and a repeated send is not broadcast.
+ * The chats' readers therefore refetch, as soon as the database answers again.
+ */
+export function announceUncertainCommit(context: AppContext, messages: AuthorizedMessage[]): void {
+  context.tasks.startTask('announceUncertainCommit', async () => {
+    await retry(() => context.repositories.checkConnection(), DATABASE_RETRY_OPTIONS);
+    for (const chatId of uniq(messages.map(message => message.chatId))) {
+      context.io.to(getChatRooms(chatId)).emit('history.changed', { chatId });
+    }
+  });
 }

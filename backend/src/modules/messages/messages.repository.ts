@@ -48,7 +48,7 @@ interface MessageFilter {
   limit: number;
 }
 
-interface ReadCursor {
+export interface ReadCursor {
   chatId: string;
   userId: string;
   sequence: number;
@@ -60,10 +60,8 @@ export interface MessageRepository {
   findMessageView(viewerId: string, messageId: string): Promise<MessageView | null>;
   /** Newest first. */
   listMessageViews(viewerId: string, filter: MessageFilter): Promise<MessageView[]>;
-  /** Returns false if the user has no cursor in the chat, or it is already that far. */
-  advanceReadCursor(cursor: ReadCursor, readAt: Date): Promise<boolean>;
-  /** Gives the user a cursor at the start of a post discussion, unless they have one. */
-  insertDiscussionCursor(chatId: string, userId: string): Promise<void>;
+  /** Takes one entry per chat and user. Returns those whose cursor exists and was further back. */
+  advanceReadCursors(cursors: ReadCursor[], readAt: Date): Promise<ReadCursor[]>;
 }
 
 export const MESSAGE_COLUMNS = `
@@ -83,6 +81,26 @@ const SELECT_MESSAGE_VIEWS = `
   FROM messages
   WHERE (deleted_at IS NULL OR reply_count > 0)
     AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = messages.sender_id)`;
+
+// Waiting for a membership could deadlock with a change of every member's role. A skipped cursor
+// catches up with the user's next receipt.
+const ADVANCE_READ_CURSORS = `
+  WITH input ("chatId", "userId", sequence) AS (
+    SELECT * FROM unnest($1::uuid[], $2::uuid[], $3::integer[])
+  ), locked AS (
+    SELECT input.* FROM input JOIN memberships ON (chat_id, user_id) = ("chatId", "userId")
+    WHERE last_read_sequence < sequence
+    FOR NO KEY UPDATE OF memberships SKIP LOCKED
+  ), membership_cursors AS (
+    UPDATE memberships SET last_read_sequence = sequence, last_read_at = $4 FROM locked
+    WHERE (chat_id, user_id) = ("chatId", "userId")
+    RETURNING locked.*
+  ), discussion_cursors AS (
+    UPDATE discussion_reads SET last_read_sequence = sequence FROM input
+    WHERE (chat_id, user_id) = ("chatId", "userId") AND last_read_sequence < sequence
+    RETURNING input.*
+  )
+  SELECT * FROM membership_cursors UNION ALL SELECT * FROM discussion_cursors`;
 
 export function createMessageRepository(database: Database): MessageRepository {
   return {
@@ -115,29 +133,14 @@ export function createMessageRepository(database: Database): MessageRepository {
       return rows;
     },
 
-    async advanceReadCursor({ chatId, userId, sequence }, readAt) {
-      const { rows } = await database.query(
-        `WITH membership AS (
-           UPDATE memberships SET last_read_sequence = $3, last_read_at = $4
-           WHERE (chat_id, user_id) = ($1, $2) AND last_read_sequence < $3
-           RETURNING chat_id
-         ), discussion AS (
-           UPDATE discussion_reads SET last_read_sequence = $3
-           WHERE (chat_id, user_id) = ($1, $2) AND last_read_sequence < $3
-           RETURNING chat_id
-         )
-         SELECT chat_id FROM membership UNION ALL SELECT chat_id FROM discussion`,
-        [chatId, userId, sequence, readAt],
-      );
-      return rows.length > 0;
-    },
-
-    async insertDiscussionCursor(chatId, userId) {
-      await database.query(
-        `INSERT INTO discussion_reads (chat_id, user_id, last_read_sequence) VALUES ($1, $2, 0)
-         ON CONFLICT DO NOTHING`,
-        [chatId, userId],
-      );
+    async advanceReadCursors(cursors, readAt) {
+      const { rows } = await database.query<ReadCursor>(ADVANCE_READ_CURSORS, [
+        cursors.map(cursor => cursor.chatId),
+        cursors.map(cursor => cursor.userId),
+        cursors.map(cursor => cursor.sequence),
+        readAt,
+      ]);
+      return rows;
     },
   };
 }

@@ -1,10 +1,9 @@
-import type { Message, Page, PageQuery, ReadMessagePayload } from '@samesky/contract';
+import type { Message, Page, PageQuery } from '@samesky/contract';
 import { z } from 'zod';
 
 import { AppError } from '../../appError';
 import type { AppContext } from '../../context';
 import { createPage, decodeCursor } from '../../pagination';
-import { getUserRoom } from '../../realtime/rooms';
 import type { ChatAccess } from '../chats/chatAccess.repository';
 import { canReadChat, requireChatAccess } from '../chats/chatAccess.service';
 import type { MessageRecord } from './messages.repository';
@@ -61,21 +60,4 @@ export async function listMessages(
     limit: limit + 1,
   });
   return createPage(messages.map(toMessage), limit, message => message.sequence);
-}
-
-/** The read cursor only moves forward. */
-export async function markChatRead(
-  context: AppContext,
-  userId: string,
-  { chatId, messageId }: ReadMessagePayload,
-): Promise<void> {
-  const { message, access } = await requireMessageAccess(context, userId, messageId);
-  if (message.chatId !== chatId) throw createMessageNotFoundError(messageId);
-
-  const { messages } = context.repositories;
-  if (access.post?.authorId === userId) await messages.insertDiscussionCursor(chatId, userId);
-  const { sequence } = message;
-  if (await messages.advanceReadCursor({ chatId, userId, sequence }, context.clock.now())) {
-    context.io.to(getUserRoom(userId)).emit('chat.read', { chatId, lastReadSequence: sequence });
-  }
 }

@@ -1,4 +1,5 @@
 import type { ClosureReason } from '@samesky/contract';
+import { withTimeout } from 'es-toolkit';
 
 import { AppError } from '../../appError';
 import type { AppContext } from '../../context';
@@ -8,11 +9,12 @@ import {
   getUserRoom,
   listViewedChatIds,
 } from '../../realtime/rooms';
-import type { UserSocket } from '../../realtime/socketServer';
+import type { SubscriptionRevocation, UserSocket } from '../../realtime/socketServer';
 import type { ChatAccess } from '../chats/chatAccess.repository';
 import { canReadChat, formatPairKey, requireChatAccess } from '../chats/chatAccess.service';
 
 const MAX_SUBSCRIPTIONS_PER_SOCKET = 100;
+const REMOTE_REVOCATION_TIMEOUT_MS = 2000;
 
 export async function unsubscribeFromChat(socket: UserSocket, chatId: string): Promise<void> {
   await socket.leave(getChatViewerRoom(chatId));
@@ -42,24 +44,68 @@ export async function subscribeToChat(
   }
 }
 
-/** Ends each subscription of the sockets in `room` that `shouldKeep` rejects. Returns those. */
-async function filterSubscriptions(
+function isKept(access: ChatAccess, revocation: SubscriptionRevocation): boolean {
+  return revocation.scope === 'unreadableChats'
+    ? canReadChat(access)
+    : access.post?.channelId !== revocation.channelId;
+}
+
+/** Applies `revocation` to the sockets of this instance. */
+export async function revokeLocalSubscriptions(
   { io, repositories }: AppContext,
-  room: string,
-  shouldKeep: (access: ChatAccess) => boolean,
-): Promise<{ socketId: string; chatId: string }[]> {
-  const sockets = await io.in(room).fetchSockets();
+  revocation: SubscriptionRevocation,
+): Promise<void> {
+  const sockets = await io.local.in(revocation.room).fetchSockets();
   const subscriptions = sockets.flatMap(socket =>
     listViewedChatIds(socket.rooms).map(chatId => ({ socket, chatId, userId: socket.data.userId })),
   );
-  const accessList = await repositories.chatAccess.listAccess(subscriptions);
-  const keptPairs = new Set(accessList.filter(shouldKeep).map(formatPairKey));
+  if (subscriptions.length === 0) return;
 
-  const endedSubscriptions = subscriptions.filter(
-    subscription => !keptPairs.has(formatPairKey(subscription)),
+  let accessList: ChatAccess[];
+  try {
+    accessList = await repositories.chatAccess.listAccess(subscriptions);
+  } catch (error) {
+    // Their access is unknown, so these clients must reconnect and subscribe again.
+    for (const { socket } of subscriptions) io.sockets.sockets.get(socket.id)?.conn.close();
+    throw error;
+  }
+
+  const keptPairs = new Set(
+    accessList.filter(access => isKept(access, revocation)).map(formatPairKey),
   );
-  for (const { socket, chatId } of endedSubscriptions) socket.leave(getChatViewerRoom(chatId));
-  return endedSubscriptions.map(({ socket, chatId }) => ({ socketId: socket.id, chatId }));
+  for (const subscription of subscriptions) {
+    if (keptPairs.has(formatPairKey(subscription))) continue;
+    const { socket, chatId } = subscription;
+    socket.leave(getChatViewerRoom(chatId));
+    if (revocation.scope === 'unreadableChats') {
+      socket.emit('chat.closed', { chatId, reason: revocation.reason });
+    }
+  }
+}
+
+/** A slow instance still applies it later, and one without Redis resets its connections. */
+async function revokeRemoteSubscriptions(
+  { io, logger }: AppContext,
+  revocation: SubscriptionRevocation,
+): Promise<void> {
+  try {
+    await withTimeout(async () => {
+      if ((await io.sockets.adapter.serverCount()) === 1) return;
+      await io.serverSideEmitWithAck('subscriptions.revoke', revocation);
+    }, REMOTE_REVOCATION_TIMEOUT_MS);
+  } catch (error) {
+    logger.warn({ error }, 'Not every instance confirmed a revocation of subscriptions');
+  }
+}
+
+async function revokeSubscriptions(
+  context: AppContext,
+  revocation: SubscriptionRevocation,
+): Promise<void> {
+  await Promise.all([
+    revokeLocalSubscriptions(context, revocation),
+    revokeRemoteSubscriptions(context, revocation),
+  ]);
 }
 
 /**
@@ -71,9 +117,7 @@ export async function revokeStaleSubscriptions(
   room: string,
   reason: ClosureReason,
 ): Promise<void> {
-  for (const { socketId, chatId } of await filterSubscriptions(context, room, canReadChat)) {
-    context.io.to(socketId).emit('chat.closed', { chatId, reason });
-  }
+  await revokeSubscriptions(context, { scope: 'unreadableChats', room, reason });
 }
 
 /** Ends the user's subscriptions to the discussions of a channel, even if it is public. */
@@ -82,9 +126,6 @@ export async function endDiscussionSubscriptions(
   userId: string,
   channelId: string,
 ): Promise<void> {
-  await filterSubscriptions(
-    context,
-    getUserRoom(userId),
-    access => access.post?.channelId !== channelId,
-  );
+  const room = getUserRoom(userId);
+  await revokeSubscriptions(context, { scope: 'channelDiscussions', room, channelId });
 }
