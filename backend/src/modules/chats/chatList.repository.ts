@@ -34,6 +34,12 @@ const LISTED_MESSAGE_CONDITION = `
   messages.chat_id = chats.id AND messages.parent_id IS NULL AND messages.deleted_at IS NULL
   AND messages.sender_id NOT IN (SELECT blocked_id FROM blocks WHERE blocker_id = $1)`;
 
+/**
+ * The average chat has fewer messages than the bound, so with a constant limit the planner may read
+ * and sort a chat's whole unread history. A subquery makes it pick an index scan that stops early.
+ */
+const UNREAD_LIMIT = `(SELECT ${CHAT_UNREAD_MAX_COUNT})`;
+
 export function createChatListRepository(database: Database): ChatListRepository {
   return {
     async listChats(userId, position, limit) {
@@ -65,7 +71,7 @@ export function createChatListRepository(database: Database): ChatListRepository
                WHERE ${LISTED_MESSAGE_CONDITION} AND messages.sender_id <> $1
                  AND messages.sequence > memberships.last_read_sequence
                ORDER BY messages.sequence
-               LIMIT ${CHAT_UNREAD_MAX_COUNT}
+               LIMIT ${UNREAD_LIMIT}
              ) AS unread
            ) AS "unreadCount",
            (
