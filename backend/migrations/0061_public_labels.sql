@@ -11,7 +11,8 @@ CREATE TABLE public_labels (
   search_key text NOT NULL GENERATED ALWAYS AS (to_search_key(label)) STORED,
   use_count integer NOT NULL
 );
-CREATE INDEX public_labels_search_index ON public_labels USING gin (search_key gin_trgm_ops);
+CREATE INDEX public_labels_key_index ON public_labels (search_key text_pattern_ops);
+CREATE INDEX public_labels_trigram_index ON public_labels USING gin (search_key gin_trgm_ops);
 
 -- Locks rows in label order, so that two statements cannot deadlock on each other's labels.
 CREATE FUNCTION count_public_labels(added_labels text[], removed_labels text[]) RETURNS void

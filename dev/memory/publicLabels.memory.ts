@@ -24,5 +24,8 @@ export function createMemoryPublicLabelRepository(tables: MemoryTables): PublicL
       const prefixedLabels = labels.filter(label => toSearchKey(label).startsWith(key));
       return key === '' ? [] : uniq([...prefixedLabels, ...labels]).slice(0, limit);
     },
+
+    // The service checks every candidate, so this store needs no index to narrow them down.
+    listCandidateLabels: async () => listPublicLabels(tables),
   };
 }

@@ -2,10 +2,12 @@ import { once } from 'es-toolkit';
 import sharp from 'sharp';
 
 import { AppError } from '../appError';
-import { decodeImage, type RgbImage } from '../imaging/decodeImage';
+import { decodeImage, openRgbImage, type RgbImage } from '../imaging/decodeImage';
 import { encodeUpload, type ProcessedUpload } from '../imaging/encodeUpload';
 import type { PhotoReading } from './photoReading';
 import { loadQrCodeReader } from './qrCodeReader';
+import { selectText } from './text/selectText';
+import { loadTextReader } from './text/textReader';
 import { loadTopicClassifier } from './topics/topicClassifier';
 import type { WorkerResult, WorkerTask } from './workerProtocol';
 
@@ -15,6 +17,7 @@ sharp.concurrency(1);
 
 const loadModels = once(async () => ({
   topicClassifier: await loadTopicClassifier(),
+  readText: await loadTextReader(),
   readQrCodes: await loadQrCodeReader(),
 }));
 
@@ -35,11 +38,17 @@ export async function prepareWorker(): Promise<void> {
   await loadModels();
 }
 
+/** Needs no models. */
+export function convertToPng(task: WorkerTask): Promise<WorkerResult<Uint8Array>> {
+  return runTask(task, image => openRgbImage(image).png({ compressionLevel: 0 }).toBuffer());
+}
+
 export function labelPhoto(task: WorkerTask): Promise<WorkerResult<PhotoReading>> {
   return runTask(task, async image => {
-    const { topicClassifier, readQrCodes } = await loadModels();
+    const { topicClassifier, readText, readQrCodes } = await loadModels();
     const { labels, alternativeLabels } = await topicClassifier.classifyImage(image);
-    return { labels, alternativeLabels, qrCodeTexts: await readQrCodes(image) };
+    const textRows = selectText(await readText(image), { ...image, labels });
+    return { labels, alternativeLabels, textRows, qrCodeTexts: await readQrCodes(image) };
   });
 }
 

@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
-import { range } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit';
 import { Piscina } from 'piscina';
 
 import { AppError } from '../appError';
@@ -27,8 +27,8 @@ export interface LabelerPoolOptions {
 const DEFAULT_OPTIONS: LabelerPoolOptions = {
   // The worker is this module's sibling both as source and in the build.
   workerPath: path.join(__dirname, `labeler.worker${path.extname(__filename)}`),
-  // Each worker holds its own copy of the models; two keep the process under 1 GB.
-  workerCount: Math.min(availableParallelism(), 2),
+  // One core is left to the main thread. A third copy of the models would exceed 1 GB.
+  workerCount: clamp(availableParallelism() - 1, 1, 2),
   maxQueueLength: 24,
   // With the task's own time, this stays well below the client's REQUEST_TIMEOUT_MS.
   queueTimeoutMs: 8000,
@@ -44,6 +44,21 @@ function createBusyError(message: string): AppError {
   return new AppError('SERVER_BUSY', message, { retryAfterMs: RETRY_AFTER_MS });
 }
 
+function isHeifContainer(file: Buffer): boolean {
+  return file.toString('latin1', 4, 8) === 'ftyp';
+}
+
+async function runOnWorker<Value>(
+  workers: Piscina,
+  name: string,
+  task: WorkerTask,
+): Promise<Value> {
+  const result: WorkerResult<Value> = await workers.run(task, { name });
+  if (result.status === 'expired') throw createBusyError('The task timed out in the labeler queue');
+  if (result.status === 'refused') throw new AppError(result.code, result.message);
+  return result.value;
+}
+
 /** Resolves once the workers have loaded their models. Piscina replaces a worker that exits. */
 export async function startLabelerPool(
   logger: Logger,
@@ -53,40 +68,49 @@ export async function startLabelerPool(
     ...DEFAULT_OPTIONS,
     ...options,
   };
-  const piscina = new Piscina({
-    filename: workerPath,
-    name: 'prepareWorker',
-    execArgv,
-    minThreads: workerCount,
-    maxThreads: workerCount,
-    niceIncrement: WORKER_NICE_INCREMENT,
-    stricterFIFO: true,
-  });
-  piscina.on('error', (error: unknown) => logger.error({ error }, 'A labeler worker failed'));
+
+  function createWorkers(name: string, minThreads: number, maxThreads: number): Piscina {
+    return new Piscina({
+      filename: workerPath,
+      name,
+      execArgv,
+      minThreads,
+      maxThreads,
+      niceIncrement: WORKER_NICE_INCREMENT,
+      stricterFIFO: true,
+    }).on('error', (error: unknown) => logger.error({ error }, 'A labeler worker failed'));
+  }
+
+  const modelWorkers = createWorkers('prepareWorker', workerCount, workerCount);
+  // The HEIC decoder never returns its WebAssembly memory, so its thread exits when it is idle.
+  const heifWorkers = createWorkers('convertToPng', 0, 1);
   let pendingTaskCount = 0;
 
-  async function runTask<Value>(name: string, file: Buffer): Promise<Value> {
+  async function submitTask<Value>(name: string, originalFile: Buffer): Promise<Value> {
     if (pendingTaskCount >= workerCount + maxQueueLength) {
       throw createBusyError(`The labeler queue is at its limit of ${maxQueueLength} tasks`);
     }
+    const startDeadline = Date.now() + queueTimeoutMs;
     pendingTaskCount += 1;
-    const task: WorkerTask = { file, startDeadline: Date.now() + queueTimeoutMs };
-    const result: WorkerResult<Value> = await piscina.run(task, { name }).finally(() => {
+    try {
+      const file: Uint8Array = isHeifContainer(originalFile)
+        ? await runOnWorker(heifWorkers, 'convertToPng', { file: originalFile, startDeadline })
+        : originalFile;
+      return await runOnWorker(modelWorkers, name, { file, startDeadline });
+    } finally {
       pendingTaskCount -= 1;
-    });
-    if (result.status === 'expired') {
-      throw createBusyError(`No labeler worker became free within ${queueTimeoutMs} ms`);
     }
-    if (result.status === 'refused') throw new AppError(result.code, result.message);
-    return result.value;
   }
 
   // A worker takes one task at a time, so each of these reaches a different worker.
-  await Promise.all(range(workerCount).map(() => piscina.run(null)));
+  await Promise.all(range(workerCount).map(() => modelWorkers.run(null)));
 
   return {
-    labelPhoto: file => runTask('labelPhoto', file),
-    processUpload: file => runTask('processUpload', file),
-    close: () => piscina.close(),
+    labelPhoto: file => submitTask('labelPhoto', file),
+    processUpload: file => submitTask('processUpload', file),
+    async close() {
+      await heifWorkers.close();
+      await modelWorkers.close();
+    },
   };
 }

@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Capture, Coordinates, Page, PageQuery } from '@samesky/contract';
+import {
+  LABEL_MAX_COUNT,
+  type Capture,
+  type Coordinates,
+  type Page,
+  type PageQuery,
+} from '@samesky/contract';
 import { subHours } from 'date-fns/subHours';
 import { difference, union } from 'es-toolkit';
 import { z } from 'zod';
@@ -9,7 +15,8 @@ import { AppError } from '../../appError';
 import type { AppContext } from '../../context';
 import type { PhotoReading } from '../../labeler/photoReading';
 import { createPage, decodeCursor } from '../../pagination';
-import type { CaptureRecord, NewCapture } from './captures.repository';
+import { resolveTextLabels } from '../topics/textLabels.service';
+import type { CaptureLabels, CaptureRecord, NewCapture } from './captures.repository';
 import { toCapture } from './captures.responses';
 import { findInviteToken } from './inviteLink';
 
@@ -25,6 +32,11 @@ async function readPhoto(context: AppContext, file: Buffer): Promise<PhotoReadin
   }
 }
 
+function listAlternatives(candidates: CaptureLabels, chosenLabels: string[]): string[] {
+  const candidateLabels = union(candidates.labels, candidates.alternativeLabels);
+  return difference(candidateLabels, chosenLabels).slice(0, ALTERNATIVE_LABEL_MAX_COUNT);
+}
+
 /** Stores only the labels: not the photo, its other text or its invite token. */
 export async function createCapture(
   context: AppContext,
@@ -33,11 +45,13 @@ export async function createCapture(
   coordinates: Coordinates | null,
 ): Promise<Capture> {
   const reading = await readPhoto(context, file);
+  const textLabels = await resolveTextLabels(context, reading.textRows ?? []);
+  const labels = union(textLabels, reading.labels).slice(0, LABEL_MAX_COUNT);
   const capture: NewCapture = {
     id: randomUUID(),
     userId,
-    labels: reading.labels,
-    alternativeLabels: reading.alternativeLabels,
+    labels,
+    alternativeLabels: listAlternatives(reading, labels),
     lat: coordinates?.lat ?? null,
     lng: coordinates?.lng ?? null,
     createdAt: context.clock.now(),
@@ -89,8 +103,7 @@ export async function replaceCaptureLabels(
   labels: string[],
 ): Promise<Capture> {
   const capture = await requireOwnCapture(context, userId, captureId);
-  const knownLabels = union(capture.labels, capture.alternativeLabels);
-  const alternativeLabels = difference(knownLabels, labels).slice(0, ALTERNATIVE_LABEL_MAX_COUNT);
+  const alternativeLabels = listAlternatives(capture, labels);
   await context.repositories.captures.updateCaptureLabels(captureId, { labels, alternativeLabels });
   return toCapture({ ...capture, labels, alternativeLabels });
 }

@@ -1,0 +1,54 @@
+import { findTopic } from '@samesky/contract';
+import { sumBy } from 'es-toolkit';
+
+import type { TextLine } from './recognizeLine';
+
+/** Relative to the square root of the photo's area. */
+const MIN_LETTER_SIZE = 0.02;
+
+/** The share of the photo that text must cover to be its subject. */
+const MIN_COVERAGE = 0.008;
+/** A lone word is often a brand or a shirt. */
+const LONE_WORD_MIN_COVERAGE = 0.025;
+/** Recognized scenes are full of advertisements and signs. */
+const SCENE_MIN_COVERAGE = 0.05;
+
+/** Topics that the classifier also gives to posters, covers and screens. */
+const PRINTED_TOPICS = ['cinema', 'computers', 'library'];
+
+export interface ClassifiedPhoto {
+  width: number;
+  height: number;
+  labels: string[];
+}
+
+/** 1 at the center. People aim at what they mean, though a title may sit at the top or bottom. */
+function getCentrality({ center }: TextLine, { width, height }: ClassifiedPhoto): number {
+  const offsetX = (2 * center.x) / width - 1;
+  const offsetY = (2 * center.y) / height - 1;
+  return (1 - offsetX ** 2) * (1 - offsetY ** 2 / 2);
+}
+
+function isSceneTopic(label: string): boolean {
+  return findTopic(label)?.isBroad === false && !PRINTED_TOPICS.includes(label);
+}
+
+function getMinCoverage(rows: TextLine[], { labels }: ClassifiedPhoto): number {
+  if (labels.some(isSceneTopic)) return SCENE_MIN_COVERAGE;
+  const wordCount = sumBy(rows, row => row.text.split(' ').length);
+  return wordCount === 1 ? LONE_WORD_MIN_COVERAGE : MIN_COVERAGE;
+}
+
+/** `letterSize` is that of the dominant row, in pixels. */
+export function isIncidentalText(
+  rows: TextLine[],
+  letterSize: number,
+  photo: ClassifiedPhoto,
+): boolean {
+  const photoArea = photo.width * photo.height;
+  const textArea = sumBy(rows, row => row.width * row.height * getCentrality(row, photo));
+  return (
+    letterSize < MIN_LETTER_SIZE * Math.sqrt(photoArea) ||
+    textArea < getMinCoverage(rows, photo) * photoArea
+  );
+}
