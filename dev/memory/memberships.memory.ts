@@ -29,17 +29,23 @@ export function listRankedMembers(tables: MemoryTables, chatId: string): MemberR
 }
 
 export function createMemoryMembershipRepository(tables: MemoryTables): MembershipRepository {
+  async function insertMembership(membership: NewMembership): Promise<void> {
+    const chat = tables.chats.find(({ id }) => id === membership.chatId);
+    if (!chat || findMembership(tables, chat.id, membership.userId)) return;
+    tables.memberships.push({
+      ...membership,
+      isMuted: false,
+      lastReadSequence: chat.lastSequence,
+      lastReadAt: membership.joinedAt,
+    });
+    chat.memberCount += 1;
+  }
+
   return {
-    async insertMembership(membership) {
-      const chat = tables.chats.find(({ id }) => id === membership.chatId);
-      if (!chat || findMembership(tables, chat.id, membership.userId)) return;
-      tables.memberships.push({
-        ...membership,
-        isMuted: false,
-        lastReadSequence: chat.lastSequence,
-        lastReadAt: membership.joinedAt,
-      });
-      chat.memberCount += 1;
+    insertMembership,
+
+    async insertMemberships(userIds, fields) {
+      for (const userId of userIds) await insertMembership({ ...fields, userId });
     },
 
     async deleteMembership(chatId, userId) {

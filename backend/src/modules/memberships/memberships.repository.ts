@@ -30,6 +30,8 @@ interface MemberFilter {
 export interface MembershipRepository {
   /** Counts the member and marks the existing history as read. Ignores an existing member. */
   insertMembership(membership: NewMembership): Promise<void>;
+  /** The same for several users, in one statement. */
+  insertMemberships(userIds: string[], fields: Omit<NewMembership, 'userId'>): Promise<void>;
   /** Also decrements the chat's member count. */
   deleteMembership(chatId: string, userId: string): Promise<void>;
   findMember(chatId: string, userId: string): Promise<MemberRecord | null>;
@@ -59,21 +61,27 @@ function toSubstringPattern(text: string): string {
 }
 
 export function createMembershipRepository(database: Database): MembershipRepository {
+  async function insertMemberships(
+    userIds: string[],
+    { chatId, role, joinedAt }: Omit<NewMembership, 'userId'>,
+  ): Promise<void> {
+    await database.query(
+      `WITH inserted AS (
+         INSERT INTO memberships (chat_id, user_id, role, last_read_sequence, last_read_at,
+           joined_at)
+         SELECT id, unnest($2::uuid[]), $3, last_sequence, $4, $4 FROM chats WHERE id = $1
+         ON CONFLICT DO NOTHING
+         RETURNING chat_id
+       )
+       UPDATE chats SET member_count = member_count + (SELECT count(*) FROM inserted)
+       WHERE id = $1 AND EXISTS (SELECT FROM inserted)`,
+      [chatId, userIds, role, joinedAt],
+    );
+  }
+
   return {
-    async insertMembership({ chatId, userId, role, joinedAt }) {
-      await database.query(
-        `WITH inserted AS (
-           INSERT INTO memberships (chat_id, user_id, role, last_read_sequence, last_read_at,
-             joined_at)
-           SELECT id, $2, $3, last_sequence, $4, $4 FROM chats WHERE id = $1
-           ON CONFLICT DO NOTHING
-           RETURNING chat_id
-         )
-         UPDATE chats SET member_count = member_count + 1
-         WHERE id = (SELECT chat_id FROM inserted)`,
-        [chatId, userId, role, joinedAt],
-      );
-    },
+    insertMembership: membership => insertMemberships([membership.userId], membership),
+    insertMemberships,
 
     async deleteMembership(chatId, userId) {
       await database.query(

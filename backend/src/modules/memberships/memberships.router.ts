@@ -9,19 +9,33 @@ import {
 } from '@samesky/contract';
 import { Router } from 'express';
 
+import { createBatcher } from '../../batcher';
 import type { AppContext } from '../../context';
 import { getUserId } from '../../http/authentication';
+import { getChat } from '../chats/chats.service';
 import { liftBan, listBannedUsers } from './bans.service';
 import { leaveChat, removeMember } from './departure.service';
-import { changeRole, joinChat, listMembers } from './memberships.service';
+import { joinChats, type Join } from './joining.service';
+import { changeRole, listMembers } from './memberships.service';
+
+const MAX_JOIN_BATCH_SIZE = 200;
 
 export function createMembershipRouter(context: AppContext): Router {
   const router = Router();
+  const queueJoin = createBatcher(MAX_JOIN_BATCH_SIZE, (joins: Join[]) =>
+    joinChats(context, joins),
+  );
 
   router.post('/chats/:id/join', async (request, response) => {
     const { id } = idParamsSchema.parse(request.params);
-    const body = joinRequestSchema.parse(request.body);
-    response.json(await joinChat(context, getUserId(request), id, body));
+    const join = {
+      ...joinRequestSchema.parse(request.body),
+      chatId: id,
+      userId: getUserId(request),
+    };
+    const errors = await queueJoin(join);
+    if (errors.has(join)) throw errors.get(join);
+    response.json(await getChat(context, join.userId, id));
   });
 
   router.get('/chats/:id/members', async (request, response) => {

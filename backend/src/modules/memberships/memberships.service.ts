@@ -1,10 +1,7 @@
 import {
-  getJoinRole,
   idSchema,
   roleSchema,
   timestampSchema,
-  type Chat,
-  type JoinRequest,
   type MemberQuery,
   type Membership,
   type Page,
@@ -22,8 +19,7 @@ import {
   requireChatAdmin,
   requireChatMember,
 } from '../chats/chatAuthorization.service';
-import { announceJoin, announceMemberCount, announceRoleChange } from '../chats/chats.events';
-import { getChat } from '../chats/chats.service';
+import { announceRoleChange } from '../chats/chats.events';
 import type { MemberRecord } from './memberships.repository';
 import { toMembership } from './memberships.responses';
 
@@ -50,38 +46,6 @@ export async function assertNotLastAdmin(
   if (role === 'admin' && !(await transaction.memberships.hasOtherAdmin(chatId, userId))) {
     throw new AppError('LAST_ADMIN', `User ${userId} is the last admin of chat ${chatId}`);
   }
-}
-
-/** Joining again changes nothing, so a retry is safe and a member keeps their role. */
-export async function joinChat(
-  context: AppContext,
-  userId: string,
-  chatId: string,
-  { inviteToken }: JoinRequest,
-): Promise<Chat> {
-  const newMemberCount = await context.repositories.runInTransaction(async transaction => {
-    const chat = await transaction.chats.lockChat(chatId);
-    const [access] = await transaction.chatAccess.listAccess([{ chatId, userId }]);
-    if (chat?.kind !== 'group' || !access) {
-      throw new AppError('CHAT_NOT_FOUND', `Group chat ${chatId} does not exist`);
-    }
-    if (access.role !== null) return null;
-    if (chat.privacy === 'private' && inviteToken !== chat.inviteToken) {
-      throw new AppError('INVALID_INVITE', `inviteToken is missing or stale for chat ${chatId}`);
-    }
-    if (access.isBanned) throw new AppError('BANNED', `The user is banned from chat ${chatId}`);
-
-    await transaction.memberships.insertMembership({
-      chatId,
-      userId,
-      role: getJoinRole(chat.type),
-      joinedAt: context.clock.now(),
-    });
-    return chat.memberCount + 1;
-  });
-  announceJoin(context.io, userId, chatId);
-  if (newMemberCount !== null) announceMemberCount(context.io, chatId, newMemberCount);
-  return getChat(context, userId, chatId);
 }
 
 export async function listMembers(

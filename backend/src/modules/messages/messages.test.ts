@@ -8,6 +8,7 @@ import {
   sendTestMessage,
 } from '../../../../test/factories/messages';
 import { createTestUser } from '../../../../test/factories/users';
+import { markChatsRead } from './readReceipts.service';
 
 describe.each(STORES)('messages on %s', store => {
   const backend = setUpTestBackend(store);
@@ -166,6 +167,34 @@ describe.each(STORES)('messages on %s', store => {
       await memberSocket.socket.emitWithAck('message.read', { chatId, messageId: firstId });
 
       expect((await member.get(`/chats/${chatId}`)).body.lastReadSequence).toBe(2);
+    });
+
+    it('applies the furthest of the receipts that share a commit', async () => {
+      const { member, adminSocket, chatId } = await createTestConversation(backend);
+      const firstId = await sendTestMessage(adminSocket, { chatId });
+      const secondId = await sendTestMessage(adminSocket, { chatId });
+      const receipts = [firstId, secondId, firstId].map(messageId => ({
+        chatId,
+        messageId,
+        userId: member.id,
+      }));
+
+      await markChatsRead(backend.context, receipts);
+
+      expect((await member.get(`/chats/${chatId}`)).body.lastReadSequence).toBe(2);
+    });
+
+    it("refuses only an outsider's receipt among those that share a commit", async () => {
+      const { member, adminSocket, chatId } = await createTestConversation(backend, {
+        privacy: 'private',
+      });
+      const messageId = await sendTestMessage(adminSocket, { chatId });
+      const outsider = await createTestUser(backend);
+      const receipts = [member, outsider].map(({ id }) => ({ chatId, messageId, userId: id }));
+
+      const refusedReceipts = await markChatsRead(backend.context, receipts);
+
+      expect([...refusedReceipts]).toMatchObject([{ userId: outsider.id }]);
     });
 
     it("tells the reader's other sockets", async () => {
