@@ -8,10 +8,14 @@ const MIN_LETTER_SIZE = 0.02;
 
 /** The share of the photo that text must cover to be its subject. */
 const MIN_COVERAGE = 0.008;
-/** A lone word is often a brand or a shirt. */
-const LONE_WORD_MIN_COVERAGE = 0.025;
+/** One short word is often a brand or a shirt. */
+const SHORT_TEXT_MIN_COVERAGE = 0.025;
+const SHORT_TEXT_MAX_LENGTH = 9;
 /** Recognized scenes are full of advertisements and signs. */
-const SCENE_MIN_COVERAGE = 0.05;
+const SCENE_MIN_COVERAGE = 0.06;
+/** Several words across much of a scene's width are a banner. */
+const BANNER_MIN_COVERAGE = 0.025;
+const BANNER_MIN_WIDTH_SHARE = 0.55;
 
 /** Topics that the classifier also gives to posters, covers and screens. */
 const PRINTED_TOPICS = ['cinema', 'computers', 'library'];
@@ -33,10 +37,16 @@ function isSceneTopic(label: string): boolean {
   return findTopic(label)?.isBroad === false && !PRINTED_TOPICS.includes(label);
 }
 
-function getMinCoverage(rows: TextLine[], { labels }: ClassifiedPhoto): number {
-  if (labels.some(isSceneTopic)) return SCENE_MIN_COVERAGE;
-  const wordCount = sumBy(rows, row => row.text.split(' ').length);
-  return wordCount === 1 ? LONE_WORD_MIN_COVERAGE : MIN_COVERAGE;
+function isBanner(row: TextLine, photo: ClassifiedPhoto): boolean {
+  return row.text.includes(' ') && row.width >= BANNER_MIN_WIDTH_SHARE * photo.width;
+}
+
+function getMinCoverage(rows: TextLine[], photo: ClassifiedPhoto): number {
+  if (photo.labels.some(isSceneTopic)) {
+    return rows.some(row => isBanner(row, photo)) ? BANNER_MIN_COVERAGE : SCENE_MIN_COVERAGE;
+  }
+  const isShortText = sumBy(rows, row => row.text.length) <= SHORT_TEXT_MAX_LENGTH;
+  return isShortText ? SHORT_TEXT_MIN_COVERAGE : MIN_COVERAGE;
 }
 
 /** `letterSize` is that of the dominant row, in pixels. */

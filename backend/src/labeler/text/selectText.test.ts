@@ -53,6 +53,27 @@ describe('selectText', () => {
     },
   );
 
+  it.each(['UP', '1984'])('accepts the short title %s', title => {
+    const lines = [createLine(title, 300), createLine('In cinemas this summer', 50, 1300)];
+
+    expect(selectTitle(lines)).toEqual([title]);
+  });
+
+  it("prefers a headline to the newspaper's name", () => {
+    const lines = [
+      createLine('The Harbour Gazette', 120, 200),
+      createLine('Storm closes the old pier', 70),
+    ];
+
+    expect(selectTitle(lines)).toEqual(['Storm closes the old pier']);
+  });
+
+  it('keeps a banner across a recognized scene', () => {
+    const photo = { ...PHOTO, labels: ['football match', 'sport'] };
+
+    expect(selectText([createLine('HARBOUR CUP FINAL', 90)], photo)).toHaveLength(1);
+  });
+
   it('ignores a small sign', () => {
     expect(selectText([createLine('No parking', 40)], PHOTO)).toEqual([]);
   });

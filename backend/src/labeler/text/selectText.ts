@@ -8,6 +8,8 @@ import type { TextLine } from './recognizeLine';
 import { getOffsetInBox } from './textBox';
 
 const TITLE_MIN_CONFIDENCE = 0.85;
+/** A row of up to three characters is more often a fragment of artwork than a title. */
+const SHORT_ROW_MIN_CONFIDENCE = 0.97;
 /** Letter sizes, relative to the dominant row's. */
 const TITLE_MIN_RELATIVE_SIZE = 0.68;
 const ROW_MIN_RELATIVE_SIZE = 0.22;
@@ -15,12 +17,16 @@ const ROW_MIN_RELATIVE_SIZE = 0.22;
 const TITLE_MAX_ROW_GAP = 0.7;
 /** A longer block of evenly sized rows is body text. */
 const TITLE_MAX_LENGTH = 140;
+const HEADLINE_MIN_WORD_COUNT = 4;
+const HEADLINE_MIN_RELATIVE_SIZE = 0.45;
 
 /** A lone letter or mark is usually a misread ornament. */
 const MEANINGFUL_ROW_PATTERN = /[\d&]|\p{L}.*\p{L}/u;
 const WORD_PATTERN = /[\p{L}\p{N}]+/gu;
-/** Digits without a word: a number plate, a price or a phone number. */
-const CODE_PATTERN = /^(?=.*\d)(?!.*\p{L}{4})/u;
+/** Digits without a word, other than a year: a number plate, a price or a phone number. */
+const CODE_PATTERN = /^(?=.*\d)(?!.*\p{L}{4})(?!(19|20)\d\d$)/u;
+const MASTHEAD_PATTERN =
+  /^(\S+ ){0,3}(chronicle|courier|gazette|guardian|herald|journal|news|observer|post|telegraph|times|tribune)$/i;
 
 function listWords({ text }: TextLine): string[] {
   return text.toLowerCase().match(WORD_PATTERN) ?? [];
@@ -38,6 +44,20 @@ function scoreDominance(row: TextLine): number {
 
 function hasOnlyFunctionWords(row: TextLine): boolean {
   return listWords(row).every(isFunctionWord);
+}
+
+/** Readers of one article share its headline, so that outranks the newspaper's larger name. */
+function findDominantRow(rows: TextLine[]): TextLine | undefined {
+  const candidates = rows
+    .filter(row => row.text.length > 3 || row.confidence >= SHORT_ROW_MIN_CONFIDENCE)
+    .filter(row => row.text.length > 1 && !hasOnlyFunctionWords(row));
+  const largestRow = maxBy(candidates, scoreDominance);
+  if (!largestRow || !MASTHEAD_PATTERN.test(largestRow.text)) return largestRow;
+
+  const headlines = candidates
+    .filter(row => row !== largestRow && listWords(row).length >= HEADLINE_MIN_WORD_COUNT)
+    .filter(row => getLetterSize(row) >= HEADLINE_MIN_RELATIVE_SIZE * getLetterSize(largestRow));
+  return maxBy(headlines, scoreDominance) ?? largestRow;
 }
 
 function areRowsStacked(first: TextLine, second: TextLine): boolean {
@@ -80,10 +100,7 @@ function listTitleRows(rows: TextLine[], dominantRow: TextLine): TextLine[] {
  */
 export function selectText(lines: TextLine[], photo: ClassifiedPhoto): TextRow[] {
   const rows = arrangeRows(lines).filter(row => MEANINGFUL_ROW_PATTERN.test(row.text));
-  const dominantRow = maxBy(
-    rows.filter(row => row.text.length >= 3 && !hasOnlyFunctionWords(row)),
-    scoreDominance,
-  );
+  const dominantRow = findDominantRow(rows);
   if (!dominantRow) return [];
 
   const dominantSize = getLetterSize(dominantRow);
