@@ -28,3 +28,35 @@ export function createBatcher<Item, Result = void>(
     return latestCompletion;
   };
 }
+
+interface KeyedBatcher<Item, Result> {
+  addItem(key: string, item: Item): Promise<Result>;
+  hasPendingItems(key: string): boolean;
+}
+
+/** One batcher for each key that has pending items, so that a slow key delays no other. */
+export function createKeyedBatcher<Item, Result>(
+  maxBatchSize: number,
+  processBatch: (items: Item[], key: string) => Promise<Result>,
+): KeyedBatcher<Item, Result> {
+  const queues = new Map<string, { addItem(item: Item): Promise<Result>; pendingCount: number }>();
+
+  return {
+    async addItem(key, item) {
+      const queue = queues.get(key) ?? {
+        addItem: createBatcher(maxBatchSize, (items: Item[]) => processBatch(items, key)),
+        pendingCount: 0,
+      };
+      queues.set(key, queue);
+      queue.pendingCount += 1;
+      try {
+        return await queue.addItem(item);
+      } finally {
+        queue.pendingCount -= 1;
+        if (queue.pendingCount === 0) queues.delete(key);
+      }
+    },
+
+    hasPendingItems: key => queues.has(key),
+  };
+}

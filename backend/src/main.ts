@@ -24,8 +24,8 @@ import { watchCluster } from './redis/watchCluster';
 import { exitWithError, handleShutdownSignals } from './shutdown';
 
 const WEB_DIRECTORY = path.join(BACKEND_DIRECTORY, '../dist/web');
-/** A batch of sends runs up to four queries at once. */
-const SEND_POOL_SIZE = { min: 4, max: 4 };
+/** A batch of sends runs up to four queries at once, and each locked chat occupies one more. */
+const SEND_POOL_SIZE = { min: 4, max: 8 };
 
 async function main(): Promise<void> {
   const config = loadConfig(process.env);

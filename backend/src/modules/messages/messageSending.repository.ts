@@ -22,19 +22,27 @@ export interface MessageInsertion {
   thread: ThreadState | null;
 }
 
+/** What to do about a chat that another transaction has locked. */
+export type LockMode = 'wait' | 'skip';
+
 export interface MessageSendingRepository {
   /** Omits suspended users. */
   listSenders(userIds: string[]): Promise<Sender[]>;
   listStoredKeys(keys: MessageKey[]): Promise<(MessageKey & { id: string })[]>;
-  /** Stores the list in its order, in one commit. Omits the messages of a deleted chat. */
-  insertMessages(messages: NewMessage[], createdAt: Date): Promise<MessageInsertion[]>;
+  /** Stores the list in its order, in one commit. Omits the messages of deleted or skipped chats. */
+  insertMessages(
+    messages: NewMessage[],
+    createdAt: Date,
+    lockMode: LockMode,
+  ): Promise<MessageInsertion[]>;
 }
 
 // A chat's row stays locked until the commit, so its sequence numbers have no gaps and become
 // visible in order. Locking in id order prevents a deadlock between instances.
-const INSERT_MESSAGES = `
+const getInsertStatement = (lockMode: LockMode): string => `
   WITH locked_chats AS (
-    SELECT id, kind, last_sequence FROM chats WHERE id = ANY($2) ORDER BY id FOR NO KEY UPDATE
+    SELECT id, kind, last_sequence FROM chats WHERE id = ANY($2) ORDER BY id
+    FOR NO KEY UPDATE ${lockMode === 'skip' ? 'SKIP LOCKED' : ''}
   ), new_messages AS (
     SELECT input.*, locked_chats.kind,
       (last_sequence + row_number() OVER (PARTITION BY chat_id ORDER BY ordinality))::integer
@@ -90,8 +98,8 @@ export function createMessageSendingRepository(database: Database): MessageSendi
       return rows;
     },
 
-    async insertMessages(messages, createdAt) {
-      const { rows } = await database.query<MessageInsertion>(INSERT_MESSAGES, [
+    async insertMessages(messages, createdAt, lockMode) {
+      const { rows } = await database.query<MessageInsertion>(getInsertStatement(lockMode), [
         messages.map(message => message.id),
         messages.map(message => message.chatId),
         messages.map(message => message.senderId),

@@ -5,6 +5,7 @@ import type { AppContext } from '../../context';
 import { isRowError } from '../../errorMapping';
 import { announceMessages, announceUncertainCommit, type StoredMessage } from './messages.events';
 import type { NewMessage } from './messages.repository';
+import type { LockMode } from './messageSending.repository';
 import {
   authorizeMessage,
   formatMessageKey,
@@ -20,11 +21,12 @@ export type SendOutcome = string | AppError;
 async function storeMessages(
   context: AppContext,
   messages: AuthorizedMessage[],
+  lockMode: LockMode,
 ): Promise<StoredMessage[]> {
   if (messages.length === 0) return [];
   const createdAt = context.clock.now();
   const insertions = await context.repositories.messageSending
-    .insertMessages(messages, createdAt)
+    .insertMessages(messages, createdAt, lockMode)
     .catch((error: unknown) => {
       if (!isRowError(error)) announceUncertainCommit(context, messages);
       throw error;
@@ -38,12 +40,14 @@ async function storeMessages(
 
 /**
  * Stores the permitted messages in one commit, then broadcasts them. Returns one outcome per
- * message. A repeat gets the original id and is not broadcast again.
+ * message, or none if its chat was skipped or has just been deleted. A repeat gets the original id
+ * and is not broadcast again.
  */
 export async function sendMessages(
   context: AppContext,
   messages: NewMessage[],
-): Promise<SendOutcome[]> {
+  lockMode: LockMode = 'wait',
+): Promise<(SendOutcome | undefined)[]> {
   const records = await loadSendRecords(context, messages);
   const outcomes = new Map<string, SendOutcome>();
   const authorizedMessages: AuthorizedMessage[] = [];
@@ -62,13 +66,9 @@ export async function sendMessages(
     }
   }
 
-  const storedMessages = await storeMessages(context, authorizedMessages);
+  const storedMessages = await storeMessages(context, authorizedMessages, lockMode);
   for (const message of storedMessages) outcomes.set(formatMessageKey(message), message.id);
   announceMessages(context, storedMessages);
 
-  return messages.map(
-    message =>
-      outcomes.get(formatMessageKey(message)) ??
-      new AppError('CHAT_NOT_FOUND', `Chat ${message.chatId} was deleted during the send`),
-  );
+  return messages.map(message => outcomes.get(formatMessageKey(message)));
 }

@@ -5,18 +5,16 @@ import {
   sendMessagePayloadSchema,
   type MessageStatusEvent,
 } from '@samesky/contract';
-import { zip } from 'es-toolkit';
 import { z } from 'zod';
 
 import { AppError } from '../../appError';
-import { createBatcher } from '../../batcher';
 import type { AppContext } from '../../context';
-import { isRowError, reportError, toErrorBody } from '../../errorMapping';
+import { reportError, toErrorBody } from '../../errorMapping';
 import { createKeyedQueue } from '../../keyedQueue';
 import type { UserSocket } from '../../realtime/socketServer';
-import { sendMessages, type NewMessage, type SendOutcome } from './messageSending.service';
+import type { NewMessage, SendOutcome } from './messageSending.service';
+import { createSendQueue } from './sendQueue.service';
 
-const MAX_BATCH_SIZE = 500;
 const MAX_QUEUED_SENDS = 20_000;
 const SERVER_FAULT_RETRY_MS = 1000;
 
@@ -24,11 +22,6 @@ const SERVER_FAULT_RETRY_MS = 1000;
 const echoedIdSchema = z
   .object({ clientMessageId: z.string().max(100) })
   .catch({ clientMessageId: '' });
-
-interface QueuedSend {
-  socket: UserSocket;
-  message: NewMessage;
-}
 
 function toStatusEvent(clientMessageId: string, outcome: SendOutcome): MessageStatusEvent {
   if (!(outcome instanceof AppError))
@@ -69,36 +62,9 @@ function parseMessage(senderId: string, payload: unknown): NewMessage {
   };
 }
 
-async function sendBatch(context: AppContext, sends: QueuedSend[], isRetry = false): Promise<void> {
-  let outcomes: SendOutcome[];
-  try {
-    outcomes = await sendMessages(
-      context,
-      sends.map(send => send.message),
-    );
-  } catch (error) {
-    if (!isRetry && isRowError(error)) {
-      // One message must not fail the others. A repeat that another instance has just stored is
-      // recognized on this second attempt.
-      for (const send of sends) await sendBatch(context, [send], true);
-      return;
-    }
-    const appError = reportError(context.logger, error);
-    outcomes = sends.map(() => appError);
-  }
-  for (const [{ socket, message }, outcome] of zip(sends, outcomes)) {
-    emitStatus(context, socket, message.clientMessageId, outcome);
-  }
-}
-
 export function registerSendEvent(context: AppContext): void {
-  const sendContext = {
-    ...context,
-    repositories: context.sendRepositories ?? context.repositories,
-  };
-  const queueSend = createBatcher<QueuedSend>(MAX_BATCH_SIZE, sends =>
-    sendBatch(sendContext, sends),
-  );
+  const repositories = context.sendRepositories ?? context.repositories;
+  const queueSend = createSendQueue({ ...context, repositories });
   // A limit check takes a variable time with Redis, and must not reorder one user's messages.
   const runInOrder = createKeyedQueue();
   let queuedSendCount = 0;
@@ -112,7 +78,8 @@ export function registerSendEvent(context: AppContext): void {
         throw new AppError('SERVER_BUSY', `More than ${MAX_QUEUED_SENDS} messages are queued`);
       }
       await runInOrder(userId, () => context.rateLimiter.enforceLimit('messagesPerUser', userId));
-      await queueSend({ socket, message: parseMessage(userId, payload) });
+      const message = parseMessage(userId, payload);
+      emitStatus(context, socket, message.clientMessageId, await queueSend(message));
     } catch (error) {
       const { clientMessageId } = echoedIdSchema.parse(payload);
       emitStatus(context, socket, clientMessageId, reportError(context.logger, error));
