@@ -13,7 +13,7 @@ CREATE TABLE channels (
   lng double precision CHECK (lng BETWEEN -180 AND 180),
   follower_count integer NOT NULL DEFAULT 0 CHECK (follower_count >= 0),
   last_sequence integer NOT NULL DEFAULT 0,
-  last_activity_at timestamptz NOT NULL,
+  last_activity_at timestamptz(3) NOT NULL,
   created_at timestamptz NOT NULL,
   CHECK ((lat IS NULL) = (lng IS NULL))
 );
@@ -26,7 +26,7 @@ CREATE TABLE follows (
   user_id uuid NOT NULL REFERENCES users,
   is_muted boolean NOT NULL DEFAULT false,
   last_read_sequence integer NOT NULL,
-  created_at timestamptz NOT NULL,
+  created_at timestamptz(3) NOT NULL,
   PRIMARY KEY (channel_id, user_id)
 );
 CREATE INDEX follows_user_index ON follows (user_id);
@@ -44,7 +44,7 @@ CREATE TABLE posts (
   id uuid PRIMARY KEY,
   channel_id uuid NOT NULL REFERENCES channels,
   sequence integer NOT NULL CHECK (sequence > 0),
-  client_post_id uuid NOT NULL,
+  client_post_id text NOT NULL CHECK (char_length(client_post_id) BETWEEN 1 AND 100),
   text text NOT NULL CHECK (char_length(text) <= 5000),
   image_id text,
   discussion_chat_id uuid NOT NULL UNIQUE REFERENCES chats ON DELETE CASCADE,

@@ -6,9 +6,10 @@ import { imageIdSchema } from './images';
 import { DESCRIPTION_MAX_LENGTH } from './limits';
 import { locationFields, locationPairCheck } from './location';
 import { labelSchema, multilineTextSchema, nameSchema } from './text';
+import { foldLabel } from './topics/topics';
 import { publicUserSchema } from './users';
 
-export const UNREAD_POST_COUNT_LIMIT = 100;
+export const POST_UNREAD_MAX_COUNT = 100;
 
 /** What profiles and invite previews show of a channel. */
 export const channelSummarySchema = z.object({
@@ -40,7 +41,7 @@ export type Channel = z.infer<typeof channelSchema>;
 
 /** An item of `GET /channels`: a channel that the user owns or follows. */
 export const channelListItemSchema = channelSchema.extend({
-  /** Unread posts, counted up to `UNREAD_POST_COUNT_LIMIT`. Always 0 for the owner. */
+  /** Unread posts, counted up to `POST_UNREAD_MAX_COUNT`. Always 0 for the owner. */
   unreadCount: z.int(),
   lastActivityAt: timestampSchema,
   lastPost: z
@@ -51,11 +52,17 @@ export type ChannelListItem = z.infer<typeof channelListItemSchema>;
 
 const descriptionSchema = multilineTextSchema.max(DESCRIPTION_MAX_LENGTH);
 
+/** A blank tag means no tag. */
+const tagSchema = z
+  .string()
+  .transform(tag => foldLabel(tag) || null)
+  .pipe(labelSchema.nullable());
+
 const channelSettingsSchema = z.object({
   name: nameSchema,
   description: descriptionSchema,
   privacy: privacySchema,
-  tag: labelSchema.nullish(),
+  tag: tagSchema.nullish(),
   imageId: imageIdSchema.nullish(),
   ...locationFields,
 });
@@ -68,9 +75,6 @@ export type CreateChannelRequest = z.infer<typeof createChannelRequestSchema>;
 /** `PATCH /channels/:id`. An omitted field is kept; `null` clears it. */
 export const updateChannelRequestSchema = channelSettingsSchema.partial().check(locationPairCheck);
 export type UpdateChannelRequest = z.infer<typeof updateChannelRequestSchema>;
-
-/** `PATCH /channels/:id/follow`. */
-export const updateFollowRequestSchema = z.object({ isMuted: z.boolean() });
 
 /** `POST /channels/:id/read`. `sequence` is that of the newest post that the user has seen. */
 export const readChannelRequestSchema = z.object({ sequence: z.int32().min(0) });

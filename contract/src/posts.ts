@@ -3,12 +3,13 @@ import { z } from 'zod';
 import { idSchema, timestampSchema, type Acknowledge } from './common';
 import { imageIdSchema, uploadedImageSchema } from './images';
 import { POST_MAX_LENGTH } from './limits';
-import { multilineTextSchema } from './text';
+import { multilineTextSchema, storableTextSchema } from './text';
 import { publicUserSchema } from './users';
 
 export const RECENT_COMMENTER_COUNT = 3;
-export const UNREAD_COMMENT_COUNT_LIMIT = 100;
+export const COMMENT_UNREAD_MAX_COUNT = 100;
 const POST_PREVIEW_LENGTH = 200;
+const CLIENT_POST_ID_MAX_LENGTH = 100;
 
 /** The part of a post that an edit changes. */
 const postContentSchema = z.object({
@@ -36,7 +37,7 @@ export const postSchema = postContentSchema.extend({
   ...discussionSummarySchema.shape,
   /** Increases by one for each post of the channel. */
   sequence: z.int(),
-  clientPostId: idSchema,
+  clientPostId: z.string(),
   discussionChatId: idSchema,
   /** Null unless the user owns the channel or has commented on the post. */
   unreadCommentCount: z.int().nullable(),
@@ -53,10 +54,10 @@ const postTextSchema = multilineTextSchema.max(POST_MAX_LENGTH);
 
 export const createPostRequestSchema = z
   .object({
-    text: postTextSchema,
+    text: postTextSchema.default(''),
     imageId: imageIdSchema.nullish(),
-    /** A request that repeats this id is answered with the first request's post. */
-    clientPostId: idSchema.optional(),
+    /** Any text. A request that repeats it is answered with the first request's post. */
+    clientPostId: storableTextSchema.max(CLIENT_POST_ID_MAX_LENGTH).nullish(),
   })
   .refine(({ text, imageId }) => text || imageId, {
     path: ['text'],

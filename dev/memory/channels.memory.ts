@@ -1,4 +1,4 @@
-import { UNREAD_POST_COUNT_LIMIT } from '@samesky/contract';
+import { POST_UNREAD_MAX_COUNT } from '@samesky/contract';
 import { orderBy } from 'es-toolkit';
 
 import type {
@@ -41,7 +41,7 @@ function createListView(
   const post = posts.at(-1);
   return {
     ...channel,
-    unreadCount: Math.min(unreadPosts.length, UNREAD_POST_COUNT_LIMIT),
+    unreadCount: Math.min(unreadPosts.length, POST_UNREAD_MAX_COUNT),
     lastPost: post
       ? { id: post.id, sequence: post.sequence, text: post.text, hasImage: post.imageId !== null }
       : null,

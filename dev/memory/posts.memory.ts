@@ -1,4 +1,4 @@
-import { RECENT_COMMENTER_COUNT, UNREAD_COMMENT_COUNT_LIMIT } from '@samesky/contract';
+import { RECENT_COMMENTER_COUNT, COMMENT_UNREAD_MAX_COUNT } from '@samesky/contract';
 import { uniq } from 'es-toolkit';
 
 import type {
@@ -32,7 +32,7 @@ function createPostView(tables: MemoryTables, post: PostRecord, userId: string |
     recentCommenters: uniq(comments.map(comment => comment.senderId).reverse())
       .slice(0, RECENT_COMMENTER_COUNT)
       .flatMap(senderId => copyRow(tables.users.find(({ id }) => id === senderId)) ?? []),
-    unreadCommentCount: read ? Math.min(unreadComments.length, UNREAD_COMMENT_COUNT_LIMIT) : null,
+    unreadCommentCount: read ? Math.min(unreadComments.length, COMMENT_UNREAD_MAX_COUNT) : null,
   };
 }
 

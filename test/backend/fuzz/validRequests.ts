@@ -151,10 +151,8 @@ export const VALID_REQUESTS: Record<string, CreateInput> = {
     ...selectChannel(fixture),
     body: { inviteToken: null },
   }),
-  'PATCH /channels/:id/follow': ({ followedChannelId }) => ({
-    params: { id: followedChannelId },
-    body: { isMuted: true },
-  }),
+  'PUT /channels/:id/mute': ({ followedChannelId }) => ({ params: { id: followedChannelId } }),
+  'DELETE /channels/:id/mute': ({ followedChannelId }) => ({ params: { id: followedChannelId } }),
   'DELETE /channels/:id/follow': ({ followedChannelId }) => ({ params: { id: followedChannelId } }),
   'POST /channels/:id/read': ({ followedChannelId }) => ({
     params: { id: followedChannelId },

@@ -1,5 +1,5 @@
 import {
-  UNREAD_POST_COUNT_LIMIT,
+  POST_UNREAD_MAX_COUNT,
   type Channel,
   type ChannelListItem,
   type Privacy,
@@ -115,7 +115,7 @@ export function createChannelRepository(database: Database): ChannelRepository {
              SELECT count(*)::integer FROM (
                SELECT FROM posts
                WHERE posts.channel_id = channels.id AND sequence > follows.last_read_sequence
-               ORDER BY sequence LIMIT ${UNREAD_POST_COUNT_LIMIT}
+               ORDER BY sequence LIMIT ${POST_UNREAD_MAX_COUNT}
              ) AS unread_posts
            ) AS "unreadCount",
            (

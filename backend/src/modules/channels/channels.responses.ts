@@ -7,6 +7,7 @@ import {
 
 import { toPublicUser } from '../accounts/accounts.responses';
 import { getThumbnailUrl } from '../images/images.responses';
+import { getVisibleInviteToken } from '../invites/inviteRules';
 import type { ChannelListView, ChannelRecord, ChannelView } from './channels.repository';
 
 export function toChannelSummary(channel: ChannelRecord): ChannelSummary {
@@ -21,13 +22,12 @@ export function toChannelSummary(channel: ChannelRecord): ChannelSummary {
 }
 
 export function toChannel(channel: ChannelView): Channel {
-  const canInvite = channel.privacy === 'public' || channel.role === 'owner';
   return {
     ...toChannelSummary(channel),
     ownerId: channel.ownerId,
     owner: toPublicUser(channel.owner),
     privacy: channel.privacy,
-    inviteToken: canInvite ? channel.inviteToken : null,
+    inviteToken: getVisibleInviteToken(channel, channel.role === 'owner'),
     lat: channel.lat,
     lng: channel.lng,
     createdAt: channel.createdAt.toISOString(),

@@ -19,6 +19,7 @@ import { getChannelViewerRoom, getUserRoom } from '../../realtime/rooms';
 import { createInviteToken } from '../../tokens';
 import { announceFollow } from '../follows/follows.events';
 import { purgeReleasedImages, requireAttachableImage } from '../images/images.service';
+import { isTurningPrivate } from '../invites/inviteRules';
 import { assertNotAbusive } from '../moderation/abusiveText';
 import { lockOwnedChannel, requireReadableChannel } from './channelAccess.service';
 import { announceChannelUpdate, closeChannelToNonFollowers } from './channels.events';
@@ -100,11 +101,9 @@ export async function updateChannel(
     const channel = await lockOwnedChannel(transaction, userId, channelId);
     const settings: ChannelSettings = { ...channel, ...request };
     assertAcceptableSettings(settings);
-    const isTurningPrivate = channel.privacy === 'public' && settings.privacy === 'private';
-    // Anyone could read the token while the channel was public.
-    if (isTurningPrivate) settings.inviteToken = createInviteToken();
+    if (isTurningPrivate(channel, request)) settings.inviteToken = createInviteToken();
     await transaction.channels.updateChannel(channelId, settings);
-    return isTurningPrivate;
+    return isTurningPrivate(channel, request);
   });
 
   if (wasMadePrivate) await closeChannelToNonFollowers(context, channelId);

@@ -66,6 +66,12 @@ describe.each(STORES)('channels on %s', store => {
       expect(response.body.error).toMatchObject({ code: 'ABUSIVE_TEXT', details: [{ field }] });
     });
 
+    it.each(['', '  ', '#'])('treats the tag %j as none', async tag => {
+      const channel = await createTestChannel(await createTestUser(backend), { tag });
+
+      expect(channel.tag).toBeNull();
+    });
+
     it("refuses another user's upload as the picture", async () => {
       const image = await uploadTestImage(await createTestUser(backend));
       const user = await createTestUser(backend);

@@ -9,25 +9,12 @@ import { AppError } from '../../appError';
 import type { AppContext } from '../../context';
 import { getChatViewerRoom, getUserRoom } from '../../realtime/rooms';
 import { createInviteToken } from '../../tokens';
+import { isTurningPrivate } from '../invites/inviteRules';
 import { revokeStaleSubscriptions } from '../messages/subscriptions.service';
 import { lockExistingChat, requireChatAdmin, requireChatMember } from './chatAuthorization.service';
 import { announceChatUpdate } from './chats.events';
 import type { ChatSettings } from './chats.repository';
 import { assertAcceptableChatText, getChat } from './chats.service';
-
-function mergeSettings(chat: ChatSettings, changes: UpdateChatRequest): ChatSettings {
-  const isTurningPrivate = chat.privacy === 'public' && changes.privacy === 'private';
-  return {
-    name: changes.name ?? chat.name,
-    topicLabels: changes.topicLabels ?? chat.topicLabels,
-    privacy: changes.privacy ?? chat.privacy,
-    type: changes.type ?? chat.type,
-    lat: changes.lat === undefined ? chat.lat : changes.lat,
-    lng: changes.lng === undefined ? chat.lng : changes.lng,
-    // Anyone could read the token while the chat was public.
-    inviteToken: isTurningPrivate ? createInviteToken() : chat.inviteToken,
-  };
-}
 
 /** A change of type gives every member but the admins the role that a new joiner would get. */
 export async function updateChat(
@@ -36,18 +23,20 @@ export async function updateChat(
   chatId: string,
   changes: UpdateChatRequest,
 ): Promise<Chat> {
-  await context.repositories.runInTransaction(async transaction => {
+  const wasMadePrivate = await context.repositories.runInTransaction(async transaction => {
     const chat = await lockExistingChat(transaction, chatId);
     await requireChatAdmin(transaction, userId, chatId);
-    const settings = mergeSettings(chat, changes);
+    const settings: ChatSettings = { ...chat, ...changes };
     assertAcceptableChatText(settings);
+    if (isTurningPrivate(chat, changes)) settings.inviteToken = createInviteToken();
 
     await transaction.chats.updateSettings(chatId, settings);
     if (settings.type !== chat.type) {
       await transaction.memberships.setNonAdminRoles(chatId, getJoinRole(settings.type));
     }
+    return isTurningPrivate(chat, changes);
   });
-  if (changes.privacy === 'private') {
+  if (wasMadePrivate) {
     await revokeStaleSubscriptions(context, getChatViewerRoom(chatId), 'madePrivate');
   }
   announceChatUpdate(context.io, chatId);

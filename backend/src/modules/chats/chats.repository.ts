@@ -131,7 +131,12 @@ export function createChatRepository(database: Database): ChatRepository {
     },
 
     async deleteChats(chatIds) {
-      await database.query('DELETE FROM chats WHERE id = ANY($1)', [chatIds]);
+      // A batch of sends locks its chats in id order. Any other order could deadlock with it.
+      await database.query(
+        `DELETE FROM chats
+         WHERE id = ANY (ARRAY(SELECT id FROM chats WHERE id = ANY($1) ORDER BY id FOR UPDATE))`,
+        [chatIds],
+      );
     },
   };
 }

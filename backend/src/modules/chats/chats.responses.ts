@@ -1,6 +1,7 @@
 import type { Chat, ChatListItem, ChatSummary } from '@samesky/contract';
 
 import { toPublicUser } from '../accounts/accounts.responses';
+import { getVisibleInviteToken } from '../invites/inviteRules';
 import type { ChatAccess } from './chatAccess.repository';
 import type { ChatListRecord } from './chatList.repository';
 import type { ChatRecord, ChatView } from './chats.repository';
@@ -24,7 +25,7 @@ export function toChat(
     name: chat.partner?.username ?? chat.name,
     kind: chat.kind,
     privacy: chat.privacy,
-    inviteToken: chat.privacy === 'public' || role === 'admin' ? chat.inviteToken : null,
+    inviteToken: getVisibleInviteToken(chat, role === 'admin'),
     lat: chat.lat,
     lng: chat.lng,
     lastActivityAt: chat.lastActivityAt.toISOString(),

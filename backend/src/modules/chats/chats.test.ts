@@ -1,5 +1,6 @@
 import { setUpTestBackend, STORES } from '../../../../test/backend/testBackend';
 import { connectTestSocket } from '../../../../test/backend/testSocket';
+import { waitUntil } from '../../../../test/cluster/waitUntil';
 import {
   createTestChat,
   createTestGroup,
@@ -10,6 +11,7 @@ import { createTestDm } from '../../../../test/factories/dmRequests';
 import { fetchImage, uploadTestImage } from '../../../../test/factories/images';
 import { sendTestMessage } from '../../../../test/factories/messages';
 import { createTestUser } from '../../../../test/factories/users';
+import { runTransaction } from '../../database/pool';
 
 describe.each(STORES)('on %s', store => {
   const backend = setUpTestBackend(store);
@@ -235,5 +237,36 @@ describe.each(STORES)('on %s', store => {
 
       await user.delete(`/chats/${chatId}`).expect(403);
     });
+  });
+});
+
+describe('deleting several chats', () => {
+  const backend = setUpTestBackend();
+  const LOCK_CHAT = 'SELECT FROM chats WHERE id = $1 FOR NO KEY UPDATE NOWAIT';
+
+  async function expectBlockedStatement() {
+    const { rowCount } = await backend.pool.query(
+      "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+    );
+    expect(rowCount).toBe(1);
+  }
+
+  it('locks them in id order, as a batch of sends does', async () => {
+    const admin = await createTestUser(backend);
+    const chatIds = [(await createTestChat(admin)).id, (await createTestChat(admin)).id].sort();
+    // The planner now scans the small table, in which the lower id is the later row.
+    await backend.pool.query('UPDATE chats SET last_sequence = 0 WHERE id = $1', [chatIds[0]]);
+    await backend.pool.query('ANALYZE chats');
+
+    const { deletion } = await runTransaction(backend.pool, async connection => {
+      await connection.query(LOCK_CHAT, [chatIds[0]]);
+      const pendingDeletion = backend.context.repositories.chats.deleteChats(chatIds);
+      await waitUntil(expectBlockedStatement);
+      await connection.query(LOCK_CHAT, [chatIds[1]]);
+      return { deletion: pendingDeletion };
+    });
+    await deletion;
+
+    expect((await admin.get('/chats')).body.items).toEqual([]);
   });
 });

@@ -5,7 +5,6 @@ import {
   pageQuerySchema,
   readChannelRequestSchema,
   removalQuerySchema,
-  updateFollowRequestSchema,
 } from '@samesky/contract';
 import { Router } from 'express';
 
@@ -33,16 +32,20 @@ export function createFollowRouter(context: AppContext): Router {
     response.json(await followChannel(context, getUserId(request), id, body));
   });
 
-  router.patch('/channels/:id/follow', async (request, response) => {
-    const { id } = idParamsSchema.parse(request.params);
-    const { isMuted } = updateFollowRequestSchema.parse(request.body);
-    response.json(await setChannelMuted(context, getUserId(request), id, isMuted));
-  });
-
   router.delete('/channels/:id/follow', async (request, response) => {
     const { id } = idParamsSchema.parse(request.params);
     await unfollowChannel(context, getUserId(request), id);
     response.status(204).end();
+  });
+
+  router.put('/channels/:id/mute', async (request, response) => {
+    const { id } = idParamsSchema.parse(request.params);
+    response.json(await setChannelMuted(context, getUserId(request), id, true));
+  });
+
+  router.delete('/channels/:id/mute', async (request, response) => {
+    const { id } = idParamsSchema.parse(request.params);
+    response.json(await setChannelMuted(context, getUserId(request), id, false));
   });
 
   router.post('/channels/:id/read', async (request, response) => {

@@ -6,6 +6,7 @@ import { getUserRoom } from '../../realtime/rooms';
 import { assertNotBanned, requireReadableChannel } from '../channels/channelAccess.service';
 import { toChannel } from '../channels/channels.responses';
 import { getChannel } from '../channels/channels.service';
+import { findInviteRefusal } from '../invites/inviteRules';
 import { announceFollow, announceUnfollow } from './follows.events';
 
 /** Following again changes nothing, so a retry is safe. */
@@ -13,19 +14,15 @@ export async function followChannel(
   context: AppContext,
   userId: string,
   channelId: string,
-  { inviteToken }: JoinRequest,
+  request: JoinRequest,
 ): Promise<Channel> {
   await context.repositories.runInTransaction(async transaction => {
     await transaction.channels.lockChannel(channelId);
     const channel = await transaction.channels.findChannelView(channelId, userId);
     if (!channel) throw new AppError('CHANNEL_NOT_FOUND', `Channel ${channelId} does not exist`);
     if (channel.role !== null) return;
-    if (channel.privacy === 'private' && inviteToken !== channel.inviteToken) {
-      throw new AppError(
-        'INVALID_INVITE',
-        `inviteToken is missing or stale for channel ${channelId}`,
-      );
-    }
+    const inviteRefusal = findInviteRefusal(channel, request);
+    if (inviteRefusal) throw inviteRefusal;
     assertNotBanned(channel);
     await transaction.follows.insertFollow({ channelId, userId, createdAt: context.clock.now() });
   });

@@ -76,19 +76,28 @@ describe.each(STORES)('follows on %s', store => {
     expect(response.body.error.code).toBe('OWNER_CANNOT_UNFOLLOW');
   });
 
-  it("stores a follower's mute setting", async () => {
+  it('mutes the channel for a follower', async () => {
     const { follower, channel } = await createFollowedChannel(backend);
 
-    await follower.patch(`/channels/${channel.id}/follow`, { isMuted: true }).expect(200);
+    await follower.put(`/channels/${channel.id}/mute`).expect(200);
 
     expect((await follower.get('/channels')).body.items).toMatchObject([{ isMuted: true }]);
+  });
+
+  it('unmutes the channel', async () => {
+    const { follower, channel } = await createFollowedChannel(backend);
+    await follower.put(`/channels/${channel.id}/mute`).expect(200);
+
+    await follower.delete(`/channels/${channel.id}/mute`).expect(200);
+
+    expect((await follower.get('/channels')).body.items).toMatchObject([{ isMuted: false }]);
   });
 
   it('refuses a mute setting from a non-follower', async () => {
     const { channel } = await createFollowedChannel(backend);
     const user = await createTestUser(backend);
 
-    const response = await user.patch(`/channels/${channel.id}/follow`, { isMuted: true });
+    const response = await user.put(`/channels/${channel.id}/mute`);
 
     expect(response.body.error.code).toBe('NOT_A_FOLLOWER');
   });

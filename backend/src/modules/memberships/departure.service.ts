@@ -1,6 +1,7 @@
 import { AppError } from '../../appError';
 import type { AppContext } from '../../context';
 import type { Repositories } from '../../database/repositories';
+import { requireUser } from '../accounts/accounts.service';
 import type { ChatUserPair } from '../chats/chatAccess.repository';
 import {
   lockExistingChat,
@@ -59,23 +60,31 @@ export async function leaveChat(
   announceGroupDeparture(context, departure, 'left');
 }
 
-/** `userId` is not the requester, so the requester remains as an admin. */
+/**
+ * `userId` is not the requester, so the requester remains as an admin. A ban does not require a
+ * membership, so that leaving first does not evade it.
+ */
 export async function removeMember(
   context: AppContext,
   requesterId: string,
   { chatId, userId }: ChatUserPair,
   { ban }: { ban: boolean },
 ): Promise<void> {
+  if (ban) await requireUser(context, userId);
+
   const departure = await context.repositories.runInTransaction(async transaction => {
     const chat = await lockExistingChat(transaction, chatId);
     await requireChatAdmin(transaction, requesterId, chatId);
-    const member = await getMember(transaction, { chatId, userId });
+    const member = ban
+      ? await transaction.memberships.findMember(chatId, userId)
+      : await getMember(transaction, { chatId, userId });
 
     await transaction.memberships.deleteMembership(chatId, userId);
     if (ban) await transaction.memberships.insertBan(chatId, userId);
-    return { chat, member };
+    return member && { chat, member };
   });
-  announceGroupDeparture(context, departure, 'removed');
+  if (departure) announceGroupDeparture(context, departure, 'removed');
+  else announceDeparture(context.io, userId, chatId, 'removed');
 }
 
 /** Promotes the highest-ranking member of a chat without an admin, and returns that user's id. */

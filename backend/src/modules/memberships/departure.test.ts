@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { setUpTestBackend, STORES } from '../../../../test/backend/testBackend';
+import { connectTestSocket } from '../../../../test/backend/testSocket';
 import {
   createTestChat,
   createTestGroup,
@@ -67,6 +68,28 @@ describe.each(STORES)('on %s', store => {
       await admin.delete(`/chats/${chat.id}/members/${member.id}`);
 
       await member.post(`/chats/${chat.id}/join`).expect(200);
+    });
+
+    it('with a ban keeps out a user who has already left', async () => {
+      const { admin, chat, member } = await createTestGroup(backend);
+      await member.delete(`/chats/${chat.id}/members/${member.id}`).expect(204);
+
+      await admin.delete(`/chats/${chat.id}/members/${member.id}?ban=true`).expect(204);
+
+      await member.post(`/chats/${chat.id}/join`).expect(403);
+    });
+
+    it('with a ban ends the subscription of a reader who is not a member', async () => {
+      const { admin, chatId, adminSocket } = await createTestConversation(backend);
+      const reader = await createTestUser(backend);
+      const readerSocket = await connectTestSocket(reader);
+      await readerSocket.socket.emitWithAck('chat.subscribe', { chatId });
+
+      await admin.delete(`/chats/${chatId}/members/${reader.id}?ban=true`).expect(204);
+      await sendTestMessage(adminSocket, { chatId });
+
+      await readerSocket.flushEvents();
+      expect(readerSocket.getEvents('message.new')).toEqual([]);
     });
 
     it('with a ban keeps the member out, even with a valid invite token', async () => {

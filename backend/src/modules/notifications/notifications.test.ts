@@ -142,7 +142,7 @@ describe.each(STORES)('notifications on %s', store => {
 
   it('sends nothing for a muted channel', async () => {
     const { owner, follower, channel } = await createFollowedChannel();
-    await follower.patch(`/channels/${channel.id}/follow`, { isMuted: true }).expect(200);
+    await follower.put(`/channels/${channel.id}/mute`).expect(200);
 
     await createTestPost(owner, channel);
 

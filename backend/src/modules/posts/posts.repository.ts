@@ -1,4 +1,4 @@
-import { RECENT_COMMENTER_COUNT, UNREAD_COMMENT_COUNT_LIMIT } from '@samesky/contract';
+import { RECENT_COMMENTER_COUNT, COMMENT_UNREAD_MAX_COUNT } from '@samesky/contract';
 
 import type { Database } from '../../database/pool';
 import { PUBLIC_USER_JSON, type PublicUserRecord } from '../accounts/accounts.repository';
@@ -85,7 +85,7 @@ const SELECT_POST_VIEWS = `
       SELECT count(*)::integer FROM (
         ${VISIBLE_COMMENTS} AND parent_id IS NULL AND sender_id <> $1
           AND sequence > discussion_reads.last_read_sequence
-        ORDER BY sequence LIMIT ${UNREAD_COMMENT_COUNT_LIMIT}
+        ORDER BY sequence LIMIT ${COMMENT_UNREAD_MAX_COUNT}
       ) AS unread_comments
     ) END AS "unreadCommentCount"
   FROM posts

@@ -47,8 +47,10 @@ export async function createPost(
   context: AppContext,
   userId: string,
   channelId: string,
-  { text, imageId = null, clientPostId = randomUUID() }: CreatePostRequest,
+  request: CreatePostRequest,
 ): Promise<Post> {
+  const { text, imageId = null } = request;
+  const clientPostId = request.clientPostId || randomUUID();
   if (imageId) await requireAttachableImage(context, userId, imageId);
 
   const { postId, isRepeat } = await context.repositories.runInTransaction(async transaction => {

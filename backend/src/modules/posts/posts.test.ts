@@ -35,13 +35,13 @@ describe.each(STORES)('posts on %s', store => {
       expect(response.status).toBe(expectedStatus);
     });
 
-    it('accepts an image without text', async () => {
+    it.each(['', undefined])('accepts an image with the text %j', async text => {
       const { owner, channel } = await createFollowedChannel(backend);
       const image = await uploadTestImage(owner);
 
-      const post = await createTestPost(owner, channel, { text: '', imageId: image.id });
+      const post = await createTestPost(owner, channel, { text, imageId: image.id });
 
-      expect(post).toMatchObject({ image, imageUrl: image.url });
+      expect(post).toMatchObject({ text: '', image, imageUrl: image.url });
     });
 
     it("refuses another user's upload", async () => {
@@ -54,6 +54,24 @@ describe.each(STORES)('posts on %s', store => {
       });
 
       expect(response.body.error.code).toBe('IMAGE_NOT_FOUND');
+    });
+
+    it('recognizes a repeated clientPostId that is not a UUID', async () => {
+      const { owner, channel } = await createFollowedChannel(backend);
+      const post = await createTestPost(owner, channel, { clientPostId: 'draft-1' });
+
+      const repeatedPost = await createTestPost(owner, channel, { clientPostId: 'draft-1' });
+
+      expect(repeatedPost).toMatchObject({ id: post.id, clientPostId: 'draft-1' });
+    });
+
+    it.each(['', null])('treats the clientPostId %j as omitted', async clientPostId => {
+      const { owner, channel } = await createFollowedChannel(backend);
+      const firstPost = await createTestPost(owner, channel, { clientPostId });
+
+      const secondPost = await createTestPost(owner, channel, { clientPostId });
+
+      expect(secondPost.id).not.toBe(firstPost.id);
     });
 
     it('stores and announces concurrent repeats of a clientPostId once', async () => {

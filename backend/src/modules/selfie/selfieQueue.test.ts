@@ -100,6 +100,18 @@ describe.each(STORES)('selfie queue on %s', store => {
     expect(await fetchQueueEntry(mira)).toBeNull();
   });
 
+  it('cancels a queue.join that is still running', async () => {
+    const { socket } = await connectTestSocket(mira);
+    const image = await uploadTestImage(mira);
+
+    await Promise.all([
+      socket.emitWithAck('queue.join', { imageId: image.id }),
+      socket.emitWithAck('queue.leave'),
+    ]);
+
+    expect(await fetchQueueEntry(mira)).toBeNull();
+  });
+
   it('deletes the selfie of a user who leaves the queue', async () => {
     await joinTestQueue(mira);
 
