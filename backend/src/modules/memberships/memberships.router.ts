@@ -9,21 +9,21 @@ import {
 } from '@samesky/contract';
 import { Router } from 'express';
 
-import { createBatcher } from '../../batcher';
+import { createKeyedBatcher } from '../../batcher';
 import type { AppContext } from '../../context';
 import { getUserId } from '../../http/authentication';
 import { getChat } from '../chats/chats.service';
 import { liftBan, listBannedUsers } from './bans.service';
 import { leaveChat, removeMember } from './departure.service';
-import { joinChats, type Join } from './joining.service';
+import { joinChat, type Join } from './joining.service';
 import { changeRole, listMembers } from './memberships.service';
 
 const MAX_JOIN_BATCH_SIZE = 200;
 
 export function createMembershipRouter(context: AppContext): Router {
   const router = Router();
-  const queueJoin = createBatcher(MAX_JOIN_BATCH_SIZE, (joins: Join[]) =>
-    joinChats(context, joins),
+  const joinQueues = createKeyedBatcher(MAX_JOIN_BATCH_SIZE, (joins: Join[], chatId) =>
+    joinChat(context, chatId, joins),
   );
 
   router.post('/chats/:id/join', async (request, response) => {
@@ -33,8 +33,8 @@ export function createMembershipRouter(context: AppContext): Router {
       chatId: id,
       userId: getUserId(request),
     };
-    const errors = await queueJoin(join);
-    if (errors.has(join)) throw errors.get(join);
+    const refusals = await joinQueues.addItem(id, join);
+    if (refusals.has(join)) throw refusals.get(join);
     response.json(await getChat(context, join.userId, id));
   });
 
