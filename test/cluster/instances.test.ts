@@ -224,7 +224,7 @@ describe('shared state', () => {
   });
 
   it('runs a scheduled job on one instance', async () => {
-    const series = 'samesky_job_runs_total{name="deleteUnusedSearchWords"}';
+    const series = 'samesky_job_runs_total{name="purgeOldNotifications"}';
 
     await waitUntil(async () => {
       const runCounts = [
