@@ -18,7 +18,8 @@ export async function setChannelMuted(
   channelId: string,
   isMuted: boolean,
 ): Promise<Channel> {
-  return (await http.patch<Channel>(`/channels/${channelId}/follow`, { isMuted })).data;
+  const method = isMuted ? 'PUT' : 'DELETE';
+  return (await http.request<Channel>({ method, url: `/channels/${channelId}/mute` })).data;
 }
 
 export async function markChannelRead(
