@@ -30,7 +30,6 @@ export function useLabelEditor(capture: Capture): LabelEditor {
     async onSuccess(updatedCapture) {
       queryClient.setQueryData(captureKeys.capture(capture.id), updatedCapture);
       void queryClient.invalidateQueries({ queryKey: captureKeys.recent() });
-      // Invalidation alone would reuse a first fetch that is still running with the old labels.
       await restartQueries(queryClient, { queryKey: captureKeys.suggestions(capture.id) });
     },
   });

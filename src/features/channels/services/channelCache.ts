@@ -8,6 +8,7 @@ import {
 } from '@samesky/contract';
 import type { QueryClient, QueryFilters } from '@tanstack/react-query';
 
+import { invalidatePublicListings } from '../../../shared/api/invalidatePublicListings';
 import { updateLiveQuery } from '../../../shared/api/liveQueries';
 import { queryKeys } from '../../../shared/api/queryKeys';
 
@@ -28,10 +29,8 @@ export function invalidateChannel(queryClient: QueryClient, channelId: string): 
 
 /** Invalidates every list that shows channels, or whether the user follows them. */
 export function invalidateChannelListings(queryClient: QueryClient): void {
-  const { channelList, discover, suggestions, profiles } = queryKeys;
-  for (const queryKey of [channelList(), discover(), suggestions(), profiles()]) {
-    void queryClient.invalidateQueries({ queryKey });
-  }
+  void queryClient.invalidateQueries({ queryKey: queryKeys.channelList() });
+  invalidatePublicListings(queryClient);
 }
 
 /** Drops the content of a channel that the user can no longer read, from open screens too. */

@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import { invalidatePublicListings } from '../../../shared/api/invalidatePublicListings';
 import { queryKeys } from '../../../shared/api/queryKeys';
 import type { LiveChat } from './chatListUpdates';
 
@@ -30,9 +31,7 @@ export async function refetchChatList(queryClient: QueryClient): Promise<void> {
 /** Refreshes every list that shows a chat, after the user created, changed, joined or left it. */
 export function invalidateChatListings(queryClient: QueryClient): void {
   void refetchChatList(queryClient);
-  for (const queryKey of [queryKeys.discover(), queryKeys.suggestions(), queryKeys.profiles()]) {
-    void queryClient.invalidateQueries({ queryKey });
-  }
+  invalidatePublicListings(queryClient);
 }
 
 export async function invalidateMembers(queryClient: QueryClient, chatId: string): Promise<void> {

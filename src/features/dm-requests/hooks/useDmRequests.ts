@@ -31,9 +31,8 @@ export function usePendingDmRequestCount(): number {
 export function useDmRequestEvents(): void {
   const queryClient = useQueryClient();
 
-  async function refetchRequests(): Promise<void> {
-    // Invalidation alone would reuse a first fetch that started before the event.
-    await restartQueries(queryClient, { queryKey: queryKeys.dmRequests() });
+  function refetchRequests(): Promise<void> {
+    return restartQueries(queryClient, { queryKey: queryKeys.dmRequests() });
   }
 
   useSocketEvent('dm.request', refetchRequests);

@@ -1,6 +1,7 @@
 import type { Channel, Chat } from '@samesky/contract';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
+import { invalidatePublicListings } from '../../../shared/api/invalidatePublicListings';
 import { queryKeys } from '../../../shared/api/queryKeys';
 import { useHttp } from '../../../shared/session/AccountContext';
 import { useNotificationPrompt } from '../../notifications';
@@ -19,14 +20,8 @@ export function useAcceptInvite(
     onSuccess(chatOrChannel, target) {
       queryClient.setQueryData(getTargetQueryKey(target), chatOrChannel);
       const listKey = target.kind === 'chat' ? queryKeys.chatList() : queryKeys.channelList();
-      for (const queryKey of [
-        listKey,
-        queryKeys.discover(),
-        queryKeys.suggestions(),
-        queryKeys.profiles(),
-      ]) {
-        void queryClient.invalidateQueries({ queryKey });
-      }
+      void queryClient.invalidateQueries({ queryKey: listKey });
+      invalidatePublicListings(queryClient);
       if (target.kind === 'channel') promptForNotifications();
     },
   });

@@ -8,8 +8,8 @@ import {
 
 import { useAdapters } from '../../../platform/AdaptersContext';
 import { uploadImage } from '../../../shared/api/imageUpload';
-import { queryKeys } from '../../../shared/api/queryKeys';
 import { useHttp } from '../../../shared/session/AccountContext';
+import { storeCurrentUser } from '../../auth';
 import { confirmAdult, joinQueue, leaveSelfieChat } from '../services/selfieService';
 import { useSelfieStore } from '../store/selfieStore';
 import { getCachedStatus, invalidateStatus, setCachedStatus } from './useSelfieStatus';
@@ -21,7 +21,7 @@ export function useConfirmAdult(): UseMutationResult<User, Error, void> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => confirmAdult(http),
-    onSuccess: user => queryClient.setQueryData(queryKeys.currentUser(), user),
+    onSuccess: user => storeCurrentUser(queryClient, user),
   });
 }
 
