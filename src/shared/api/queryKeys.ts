@@ -3,6 +3,7 @@
  * own queries, such as `[...queryKeys.discover(), query]`.
  */
 export const queryKeys = {
+  serverInfo: () => ['serverInfo'] as const,
   currentUser: () => ['currentUser'] as const,
   chatList: () => ['chatList'] as const,
   chat: (chatId: string) => ['chat', chatId] as const,

@@ -3,12 +3,13 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useAdapters } from '../../platform/AdaptersContext';
 import { useHttp } from '../session/AccountContext';
+import { queryKeys } from './queryKeys';
 
 /** Undefined until the first response. */
 export function useServerInfo(): ServerInfo | undefined {
   const http = useHttp();
   return useQuery({
-    queryKey: ['serverInfo'],
+    queryKey: queryKeys.serverInfo(),
     queryFn: async () => (await http.get<ServerInfo>('/server-info')).data,
     meta: { offlineCache: 'essential' },
   }).data;

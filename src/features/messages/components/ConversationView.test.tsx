@@ -211,6 +211,26 @@ describe('messages', () => {
     expect(device.links.openedUrls).toEqual(['https://example.com/tides']);
   });
 
+  it("opens one of the app's own invite links inside the app", async () => {
+    const { admin, chat } = await openChat();
+    const { inviteToken } = await createTestChannel(admin, { privacy: 'private' });
+    const inviteUrl = `${backend.context.config.publicUrl}/invite/${inviteToken}`;
+    await storeMessages(admin, chat, [inviteUrl]);
+
+    await pressControl('link', inviteUrl);
+
+    expect(await screen.findByRole('button', { name: 'Follow channel' })).toBeOnTheScreen();
+  });
+
+  it("passes another site's invite link to the system", async () => {
+    const { admin, chat, device } = await openChat();
+    await storeMessages(admin, chat, ['https://example.com/invite/abc']);
+
+    await pressControl('link', 'https://example.com/invite/abc');
+
+    expect(device.links.openedUrls).toEqual(['https://example.com/invite/abc']);
+  });
+
   it('opens a photo in the viewer', async () => {
     const { admin, chat } = await openChat();
     await storeMessages(admin, chat, ['Look'], { imageId: (await uploadTestImage(admin)).id });
