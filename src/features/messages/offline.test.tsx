@@ -71,6 +71,29 @@ it('shows the text of a queued message with the reason why the server refused it
   expect(screen.getByText('On my way')).toBeOnTheScreen();
 });
 
+describe('a chat that was deleted while the device was offline', () => {
+  async function reconnectWithQueuedMessage() {
+    const { admin, chat, device } = await openChat();
+    await device.setOnline(false);
+    await sendText('On my way');
+    await admin.delete(`/chats/${chat.id}`).expect(204);
+    await device.setOnline(true);
+    return device;
+  }
+
+  it('tells the user that a queued message was not sent', async () => {
+    await reconnectWithQueuedMessage();
+
+    expect(await screen.findByText(/A message wasn't sent/)).toBeOnTheScreen();
+  });
+
+  it('leaves no queued message in storage', async () => {
+    const { storage } = await reconnectWithQueuedMessage();
+
+    await waitFor(() => expect([...storage.items.values()].join()).not.toContain('On my way'));
+  });
+});
+
 it('sends while the system wrongly reports that the device is offline', async () => {
   const { admin, chat, device } = await openChat();
   await act(async () => device.network.reportStatus(false));

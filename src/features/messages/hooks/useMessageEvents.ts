@@ -1,4 +1,7 @@
+import { t } from 'i18next';
+
 import { useSocketEvent } from '../../../shared/api/useSocketEvent';
+import { showToast } from '../../../shared/components/Toast';
 import { useAccountServices } from '../../../shared/session/AccountContext';
 import { useCurrentUser } from '../../../shared/session/useSession';
 import { deleteChatDrafts } from '../store/draftStorage';
@@ -9,7 +12,14 @@ import type { Messaging } from './useMessaging';
 export function useMessageEvents({ cache, outbox }: Messaging): void {
   const { accountStorage } = useAccountServices();
   const userId = useCurrentUser().id;
-  const { removeEntry } = outbox.getState();
+  const { findEntry, removeEntry } = outbox.getState();
+
+  function discardUnsentContent(chatId: string): void {
+    void deleteChatDrafts(accountStorage, chatId);
+    for (const entry of outbox.getState().entries) {
+      if (entry.chatId === chatId) void removeEntry(entry.clientMessageId);
+    }
+  }
 
   // `useConnection` refetches every open query after this, which is the catch-up.
   useSocketEvent('connect', () => {
@@ -38,10 +48,16 @@ export function useMessageEvents({ cache, outbox }: Messaging): void {
 
   useSocketEvent('chat.closed', ({ chatId, reason }) => {
     cache.clearChat(chatId);
-    if (reason !== 'deleted') return;
-    void deleteChatDrafts(accountStorage, chatId);
-    for (const entry of outbox.getState().entries) {
-      if (entry.chatId === chatId) void removeEntry(entry.clientMessageId);
-    }
+    if (reason === 'deleted') discardUnsentContent(chatId);
+  });
+
+  // A device that was offline gets no `chat.closed`, and no screen can show this failure.
+  useSocketEvent('message.status', event => {
+    if (event.status !== 'failed' || event.error.code !== 'CHAT_NOT_FOUND') return;
+    const entry = findEntry(event.clientMessageId);
+    if (!entry) return;
+    cache.clearChat(entry.chatId);
+    discardUnsentContent(entry.chatId);
+    showToast(t('status.chatUnavailable', { ns: 'messages' }), 'error');
   });
 }
