@@ -2,9 +2,10 @@
 import { mkdirSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 
+import { checkBundleSources } from './bundles/checkBundleSources';
 import { checkAutolinking, runCodegen } from './phone/nativeModules';
 import { PHONE_PLATFORMS } from './phone/platforms';
-import { checkBundleSources, compileBytecode, createReleaseBundle } from './phone/releaseBundle';
+import { compileBytecode, createReleaseBundle } from './phone/releaseBundle';
 
 const OUTPUT_DIRECTORY = 'dist/phone';
 
@@ -19,7 +20,7 @@ for (const platform of PHONE_PLATFORMS) {
   console.log(`${platform}: autolinking and codegen passed`);
 
   const { bundlePath, sourceMapPath } = createReleaseBundle(platform, outputDirectory);
-  checkBundleSources(sourceMapPath);
+  checkBundleSources(sourceMapPath, ['dev', 'test', 'web']);
   const outputPath = compileBytecode(bundlePath) ?? bundlePath;
   const megabytes = (statSync(outputPath).size / 1e6).toFixed(1);
   console.log(`${platform}: ${path.relative('.', outputPath)} (${megabytes} MB)`);

@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 
 import packageJson from '../../package.json';
+import { runNodeScript } from '../bundles/runNodeScript';
 import type { PhonePlatform } from './platforms';
-import { runNodeScript } from './runNodeScript';
 
 function runAutolinking(command: string, platform: PhonePlatform): string {
   return runNodeScript('node_modules/expo/bin/autolinking', [

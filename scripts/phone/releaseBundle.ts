@@ -1,11 +1,10 @@
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync } from 'node:fs';
+import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 
+import { runNodeScript } from '../bundles/runNodeScript';
 import type { PhonePlatform } from './platforms';
-import { runNodeScript } from './runNodeScript';
 
-const FORBIDDEN_SOURCE_PATTERN = /^\/(dev|test|web)\//;
 const METRO_CACHE_DIRECTORY = path.resolve('node_modules/.cache/bundle-phone');
 const HERMESC_PATHS: Partial<Record<string, string>> = {
   'darwin-arm64': 'osx-bin/hermesc',
@@ -46,19 +45,6 @@ export function createReleaseBundle(
     TMPDIR: METRO_CACHE_DIRECTORY,
   });
   return { bundlePath, sourceMapPath };
-}
-
-/** Throws if the bundle contains a module from dev/, test/ or web/. */
-export function checkBundleSources(sourceMapPath: string): void {
-  const { sources }: { sources: string[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-  if (!sources.includes('/index.ts')) {
-    throw new Error(`${sourceMapPath} does not list its sources relative to the repository root`);
-  }
-
-  const forbiddenSources = sources.filter(source => FORBIDDEN_SOURCE_PATTERN.test(source));
-  if (forbiddenSources.length > 0) {
-    throw new Error(`The phone bundle must not contain ${forbiddenSources.join(', ')}`);
-  }
 }
 
 /** Returns the path of the Hermes bytecode, or null on a host that hermesc does not support. */
