@@ -23,10 +23,9 @@
   src: url('/fonts/MaterialIcons.woff2');
 }
 
-/* A text field shows focus through its container's border. */
-input,
-textarea {
-  outline: none;
+* {
+  scrollbar-width: thin;
+  scrollbar-color: var(--pressed) transparent;
 }
 
 /* A multiline input grows with its text, as it does on a phone. */
@@ -34,8 +33,74 @@ textarea {
   field-sizing: content;
 }
 
-/* The stack hides a covered screen with `display: none`, in which a list loses its scroll position. */
-[aria-hidden='true'][style*='display: none'] {
-  display: flex !important;
+:focus-visible {
+  outline: 2px solid var(--primary);
+  outline-offset: 1px;
+}
+
+/* A text field shows focus on the rounded element around it. */
+:is(input, textarea):focus-visible {
+  outline: none;
+}
+
+.actions-trigger {
+  display: none;
+}
+
+@media (hover: hover) {
+  textarea[class*='rounded']:focus-visible,
+  [class*='rounded']:has(> input[class*='flex-1']:focus-visible) {
+    outline: 1px solid var(--primary);
+    outline-offset: -1px;
+  }
+
+  :is(button, [role='button'], [role='tab'], [role='radio']):not([aria-disabled='true']):hover {
+    filter: brightness(1.15);
+  }
+
+  /* Rows, which change their background while pressed. Their list would clip an outer outline. */
+  [class*='active:bg-'] {
+    outline-offset: -2px;
+  }
+
+  [class*='active:bg-']:not([aria-current='true']):hover {
+    background-image: linear-gradient(var(--card), var(--card));
+  }
+
+  .actions-trigger {
+    display: flex;
+    opacity: 0;
+  }
+
+  :is(:hover, :focus-visible) > .actions-trigger,
+  .actions-trigger:has(:focus-visible) {
+    opacity: 1;
+  }
+}
+
+@media (prefers-reduced-motion: no-preference) {
+  .panel {
+    animation: panel-entry 120ms ease-out;
+  }
+
+  .bottom-sheet {
+    animation: bottom-sheet-entry 200ms ease-out;
+  }
+}
+
+@keyframes bottom-sheet-entry {
+  from {
+    translate: 0 100%;
+  }
+}
+
+@keyframes panel-entry {
+  from {
+    scale: 0.96;
+  }
+}
+
+/* The tab navigator leaves an unselected tab behind the selected one, where Tab would reach it. */
+.pane [aria-hidden='true'][style*='z-index: -1'] {
   visibility: hidden;
 }

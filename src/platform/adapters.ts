@@ -149,6 +149,12 @@ export interface LifecycleAdapter {
   subscribeToForeground(listener: (isInForeground: boolean) => void): Unsubscribe;
 }
 
+/** Android's back button, or Escape in a browser. */
+export interface BackButtonAdapter {
+  /** Only the newest listener receives a press. */
+  subscribeToPresses(listener: () => void): Unsubscribe;
+}
+
 export interface LinkAdapter {
   /** Resolves to the URL that launched the app, if one did. */
   getInitialUrl(): Promise<string | null>;
@@ -175,6 +181,7 @@ export interface CrashReportAdapter {
 export interface Adapters {
   /** The backend's origin, without a trailing slash or `/api`. */
   serverUrl: string;
+  backButton: BackButtonAdapter;
   camera: CameraAdapter;
   clipboard: ClipboardAdapter;
   crashReports: CrashReportAdapter;

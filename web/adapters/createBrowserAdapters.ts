@@ -1,4 +1,5 @@
 import type { Adapters } from '../../src/platform/adapters';
+import { createBackButtonAdapter } from './backButton';
 import { createCameraAdapter } from './camera';
 import { createClipboardAdapter } from './clipboard';
 import { createCrashReportAdapter } from './crashReports';
@@ -18,6 +19,7 @@ export function createBrowserAdapters(): Adapters {
   const clipboard = createClipboardAdapter();
   return {
     serverUrl: location.origin,
+    backButton: createBackButtonAdapter(),
     camera: createCameraAdapter(),
     clipboard,
     crashReports: createCrashReportAdapter(),

@@ -5,11 +5,13 @@ import { createFakeCamera, type FakeCamera } from './fakeCamera';
 import { createFakeImageAdapter, createFakePhoto, type FakeImageAdapter } from './fakeImages';
 import { createFakeNotifications, type FakeNotifications } from './fakeNotifications';
 import {
+  createFakeBackButton,
   createFakeLifecycle,
   createFakeLinks,
   createFakeLocation,
   createFakeNetwork,
   createFakeStorage,
+  type FakeBackButton,
   type FakeLifecycle,
   type FakeLinks,
   type FakeLocation,
@@ -26,6 +28,7 @@ interface RecordedCalls {
 }
 
 export interface FakeAdapters extends Adapters {
+  backButton: FakeBackButton;
   camera: FakeCamera;
   images: FakeImageAdapter;
   lifecycle: FakeLifecycle;
@@ -47,6 +50,7 @@ export function createFakeAdapters(serverUrl: string): FakeAdapters {
   return {
     serverUrl,
     recorded,
+    backButton: createFakeBackButton(),
     camera: createFakeCamera(),
     clipboard: { copyText: async text => void recorded.copiedTexts.push(text) },
     crashReports: { reportError: error => recorded.reportedErrors.push(error) },

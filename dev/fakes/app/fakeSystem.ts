@@ -1,6 +1,7 @@
 import type { Coordinates } from '@samesky/contract';
 
 import type {
+  BackButtonAdapter,
   LifecycleAdapter,
   LinkAdapter,
   LocationAdapter,
@@ -81,6 +82,21 @@ export function createFakeLifecycle(): FakeLifecycle {
       isInForeground = newState;
       changes.emit(isInForeground);
     },
+  };
+}
+
+export interface FakeBackButton extends BackButtonAdapter {
+  press(): void;
+}
+
+export function createFakeBackButton(): FakeBackButton {
+  const listeners = new Set<() => void>();
+  return {
+    subscribeToPresses(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    press: () => [...listeners].at(-1)?.(),
   };
 }
 

@@ -7,7 +7,7 @@ import { MessagingProvider } from '../../features/messages';
 import { useAdapters } from '../../platform/AdaptersContext';
 import { colors } from '../../shared/theme/tokens';
 import { SignedInShell } from '../providers/SignedInShell';
-import { createLinking, takePendingState, type LinkState } from './linking';
+import { createLinking, takeInitialState, type LinkState } from './linking';
 import { RootNavigator } from './RootNavigator';
 
 const NAVIGATION_THEME: Theme = {
@@ -26,9 +26,14 @@ export function NavigationRoot({
 }: NavigationRootProps): ReactElement | null {
   const { links } = useAdapters();
   const [linking] = useState(() => createLinking(links, linkState, isSignedIn));
-  const [initialState] = useState(() => takePendingState(linkState, linking));
+  const [initialState] = useState(() => takeInitialState(linkState, linking));
   const [isReady, setIsReady] = useState(false);
   if (useIsRestoring()) return null;
+
+  function handleReady(): void {
+    linkState.hasNavigated = true;
+    setIsReady(true);
+  }
 
   const screens = (
     <PortalProvider>
@@ -42,7 +47,7 @@ export function NavigationRoot({
       initialState={initialState}
       theme={NAVIGATION_THEME}
       documentTitle={{ enabled: false }}
-      onReady={() => setIsReady(true)}
+      onReady={handleReady}
     >
       {isSignedIn ? <MessagingProvider>{screens}</MessagingProvider> : screens}
     </NavigationContainer>

@@ -25,6 +25,7 @@ import { BlockedUsersScreen, CommunityRulesScreen, PrivacyScreen } from '../../f
 import { DevicesScreen, SharedProfileScreen } from '../../features/profile';
 import { SelfieRoomScreen } from '../../features/selfie';
 import type { RootParamList } from '../../shared/navigation/routes';
+import { useShell, type ScreenLayoutProps } from '../../shared/shell/ShellContext';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootParamList>();
@@ -33,20 +34,15 @@ const Stack = createNativeStackNavigator<RootParamList>();
  * A link to the screen that is already open only replaces its parameters. The key remounts the
  * screen, so that one chat's state never carries over to another.
  */
-function renderKeyedScreen({
-  route,
-  children,
-}: {
-  route: { name: string; params?: object };
-  children: ReactElement;
-}): ReactElement {
+function renderKeyedScreen({ route, children }: ScreenLayoutProps): ReactElement {
   if (route.name === 'Tabs') return children;
   return <Fragment key={JSON.stringify(route.params)}>{children}</Fragment>;
 }
 
 export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactElement {
+  const { RootStack } = useShell();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderKeyedScreen}>
+    <RootStack screenLayout={renderKeyedScreen}>
       {isSignedIn ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -81,6 +77,6 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
       <Stack.Screen name="SharedProfile" component={SharedProfileScreen} />
       <Stack.Screen name="CommunityRules" component={CommunityRulesScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
-    </Stack.Navigator>
+    </RootStack>
   );
 }

@@ -1,4 +1,4 @@
-import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { CameraScreen } from '../../features/capture';
@@ -8,18 +8,22 @@ import { ProfileScreen } from '../../features/profile';
 import { SelfieScreen } from '../../features/selfie';
 import { useServerInfo } from '../../shared/api/useServerInfo';
 import type { TabParamList } from '../../shared/navigation/routes';
+import { usePane } from '../../shared/shell/PaneContext';
+import { useShell } from '../../shared/shell/ShellContext';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-function renderTabBar(tabBarProps: BottomTabBarProps): ReactElement {
-  return <TabBar {...tabBarProps} />;
-}
-
 export function TabNavigator(): ReactElement {
   const isSelfieChatEnabled = useServerInfo()?.isSelfieChatEnabled ?? true;
+  const { tabBackBehavior } = useShell();
+  const { hasTabBar } = usePane();
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      backBehavior={tabBackBehavior}
+      tabBar={tabBarProps => hasTabBar && <TabBar {...tabBarProps} />}
+    >
       <Tab.Screen name="Camera" component={CameraScreen} />
       <Tab.Screen name="Discover" component={DiscoverScreen} />
       <Tab.Screen name="Chats" component={ChatsScreen} />

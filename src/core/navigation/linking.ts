@@ -49,12 +49,14 @@ const SIGNED_IN_PATHS: PathConfigMap<RootParamList> = {
 /** Outlives the navigation container, which remounts on sign-in and sign-out. */
 export interface LinkState {
   isLaunchUrlHandled: boolean;
+  /** True once a container has shown a screen. */
+  hasNavigated: boolean;
   /** A link that was opened while signed out. */
   pendingPath: string | null;
 }
 
 export function createLinkState(): LinkState {
-  return { isLaunchUrlHandled: false, pendingPath: null };
+  return { isLaunchUrlHandled: false, hasNavigated: false, pendingPath: null };
 }
 
 function isAccountPath(path: string): boolean {
@@ -91,12 +93,14 @@ export function createLinking(
   };
 }
 
-/** Returns the navigation state of the pending link, once. */
-export function takePendingState(
+/** The state in which a container starts; it consumes the pending link. Undefined defers to the URL. */
+export function takeInitialState(
   linkState: LinkState,
   { config }: LinkingOptions<RootParamList>,
 ): ReturnType<typeof getStateFromPath> {
   const { pendingPath } = linkState;
   linkState.pendingPath = null;
-  return pendingPath === null ? undefined : getStateFromPath(pendingPath, config);
+  if (pendingPath !== null) return getStateFromPath(pendingPath, config);
+  // After a change of account, a browser's URL still names the previous container's screen.
+  return linkState.hasNavigated ? getStateFromPath('/', config) : undefined;
 }

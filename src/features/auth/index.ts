@@ -1,3 +1,4 @@
+export { WelcomeActions } from './components/WelcomeActions';
 export { storeCurrentUser, useCurrentUserRefresh } from './hooks/useCurrentUserRefresh';
 export { EmailVerifyScreen } from './screens/EmailVerifyScreen';
 export { UsernameScreen } from './screens/UsernameScreen';

@@ -1,4 +1,5 @@
 import type { Adapters } from '../adapters';
+import { createBackButtonAdapter } from './backButton';
 import { createCameraAdapter } from './camera';
 import { createClipboardAdapter } from './clipboard';
 import { createCrashReportAdapter } from './crashReports';
@@ -25,6 +26,7 @@ declare const process: {
 export function createNativeAdapters(): Adapters {
   return {
     serverUrl: getServerUrl(process.env.EXPO_PUBLIC_SERVER_URL),
+    backButton: createBackButtonAdapter(),
     camera: createCameraAdapter(),
     clipboard: createClipboardAdapter(),
     crashReports: createCrashReportAdapter(),

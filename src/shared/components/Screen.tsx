@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePane } from '../shell/PaneContext';
 import { gradients } from '../theme/tokens';
 import { Gradient } from './Gradient';
 import { OfflineBanner } from './OfflineBanner';
@@ -15,16 +16,22 @@ interface ScreenProps {
 /** The root of every screen. It clears the status bar; content handles the bottom inset. */
 export function Screen({ children, backdrop }: ScreenProps): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
+  const { contentMaxWidth, isSecondary } = usePane();
   return (
     <View className="flex-1 overflow-hidden bg-background">
-      <Gradient colors={gradients.background} />
+      <Gradient colors={isSecondary ? gradients.secondaryPane : gradients.background} />
       {backdrop}
       <View
         pointerEvents="box-none"
-        className="flex-1"
-        style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
+        className="w-full flex-1 self-center"
+        style={{
+          maxWidth: contentMaxWidth,
+          paddingTop: top,
+          paddingLeft: left,
+          paddingRight: right,
+        }}
       >
-        <OfflineBanner />
+        {!isSecondary && <OfflineBanner />}
         {children}
       </View>
     </View>

@@ -1,6 +1,8 @@
+import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { usePane } from '../shell/PaneContext';
 import { BackButton } from './BackButton';
 import { Text } from './Text';
 
@@ -22,6 +24,7 @@ export function ScreenHeader({
   actions,
   onTitlePress,
 }: ScreenHeaderProps): ReactElement {
+  const { backControl } = usePane();
   const heading = (
     <View className="min-h-11 flex-row items-center gap-2.5">
       {leading}
@@ -40,8 +43,13 @@ export function ScreenHeader({
     </View>
   );
   return (
-    <View className="flex-row items-center gap-1.5 px-2 py-2">
-      <BackButton />
+    <View
+      className={clsx(
+        'flex-row items-center gap-1.5 py-2 pr-2',
+        backControl === 'back' ? 'pl-2' : 'pl-5',
+      )}
+    >
+      {backControl === 'back' && <BackButton />}
       {onTitlePress ? (
         <Pressable
           role="button"
@@ -54,6 +62,7 @@ export function ScreenHeader({
         <View className="flex-1">{heading}</View>
       )}
       {actions}
+      {backControl === 'close' && <BackButton />}
     </View>
   );
 }

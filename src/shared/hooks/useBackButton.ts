@@ -1,15 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler, Platform } from 'react-native';
 
-/** While the component is mounted, Android's back button calls `onBack` instead of navigating. */
+import { useAdapters } from '../../platform/AdaptersContext';
+
+/** While the component is mounted, Android's back button and a browser's Escape call `onBack`. */
 export function useBackButton(onBack: () => void): void {
+  const { backButton } = useAdapters();
   const handleBack = useEffectEvent(onBack);
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => backButton.subscribeToPresses(() => handleBack()), [backButton]);
 }

@@ -1,5 +1,7 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePane } from '../shell/PaneContext';
+
 export const TAB_BAR_HEIGHT = 66;
 const MINIMUM_BOTTOM_INSET = 12;
 const CONTENT_GAP = 16;
@@ -11,5 +13,6 @@ export function useBottomInset(): number {
 
 /** The bottom padding that keeps a tab's content clear of the floating tab bar. */
 export function useTabBarClearance(): number {
-  return useBottomInset() + TAB_BAR_HEIGHT + CONTENT_GAP;
+  const tabBarHeight = usePane().hasTabBar ? TAB_BAR_HEIGHT : 0;
+  return useBottomInset() + tabBarHeight + CONTENT_GAP;
 }

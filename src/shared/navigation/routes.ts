@@ -9,6 +9,8 @@ export type TabParamList = {
   Profile: undefined;
 };
 
+export type TabName = keyof TabParamList;
+
 /** Parameters are strings, because each screen has a URL in the web version. */
 export type RootParamList = {
   Welcome: undefined;

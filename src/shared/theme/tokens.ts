@@ -27,6 +27,7 @@ export type ColorName = keyof typeof colors;
 
 export const gradients = {
   background: [colors.background, colors.backgroundEnd],
+  secondaryPane: ['#101638', '#121940'],
   primary: [colors.primary, '#6b98ff'],
   accent: ['#ffc46b', '#f0567a'],
   amber: ['#f7b955', '#d9622b'],

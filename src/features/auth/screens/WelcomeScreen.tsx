@@ -1,24 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '../../../shared/components/Button';
 import { Chip } from '../../../shared/components/Chip';
 import { Gradient } from '../../../shared/components/Gradient';
-import { Text } from '../../../shared/components/Text';
 import { SunsetScene } from '../../../shared/illustrations/SunsetScene';
 import { Wordmark } from '../../../shared/illustrations/Wordmark';
-import { useBottomInset } from '../../../shared/navigation/insets';
-import type { ScreenProps } from '../../../shared/navigation/routes';
-import { gradients, NARROW_SCREEN_WIDTH } from '../../../shared/theme/tokens';
+import { gradients } from '../../../shared/theme/tokens';
+import { WelcomeActions } from '../components/WelcomeActions';
 
-export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const { top } = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
-  const bottomInset = useBottomInset();
 
   return (
     <ScrollView bounces={false} className="bg-backgroundEnd" contentContainerClassName="grow">
@@ -53,20 +48,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           </Animated.View>
         </View>
       </View>
-      <View className="gap-3 px-6" style={{ paddingBottom: bottomInset }}>
-        <Text role="heading" variant={width < NARROW_SCREEN_WIDTH ? 'headline' : 'title'}>
-          {t('welcome.title')}
-        </Text>
-        <Text tone="muted" className="mb-2">
-          {t('welcome.message')}
-        </Text>
-        <Button label={t('welcome.start')} onPress={() => navigation.navigate('Username')} />
-        <Button
-          label={t('welcome.signIn')}
-          variant="secondary"
-          onPress={() => navigation.navigate('EmailVerify')}
-        />
-      </View>
+      <WelcomeActions />
     </ScrollView>
   );
 }

@@ -8,6 +8,8 @@ import { Screen } from '../../../shared/components/Screen';
 import { useImagePicker } from '../../../shared/hooks/useImagePicker';
 import { Wordmark } from '../../../shared/illustrations/Wordmark';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
+import { usePane } from '../../../shared/shell/PaneContext';
+import { ImageDropTarget } from '../../../shared/shell/shellInput';
 import { CameraBackdrop } from '../components/CameraBackdrop';
 import { CameraControls } from '../components/CameraControls';
 import { CameraFallback } from '../components/CameraFallback';
@@ -20,15 +22,20 @@ import { usePhotoReading } from '../hooks/usePhotoReading';
 export function CameraScreen(): ReactElement {
   const { t } = useTranslation('capture');
   const navigation = useAppNavigation();
+  const { hasTabBar } = usePane();
   const camera = useCamera('back');
   const captureLocation = useCaptureLocation();
   const { frozenPhotoUri, isPending, error, readPhoto, cancelReading } =
     usePhotoReading(captureLocation);
   const pickImage = useImagePicker();
 
-  async function openGallery(): Promise<void> {
-    const image = await pickImage();
+  async function readExistingPhoto(droppedUri?: string): Promise<void> {
+    const image = await pickImage(droppedUri);
     if (image) readPhoto(image.uri);
+  }
+
+  function openGallery(): void {
+    void readExistingPhoto();
   }
 
   function openRecentCaptures(): void {
@@ -69,7 +76,8 @@ export function CameraScreen(): ReactElement {
   return (
     <Screen backdrop={<CameraBackdrop camera={camera} frozenPhotoUri={frozenPhotoUri} />}>
       <View className="min-h-14 flex-row items-center justify-between gap-2 px-4 pt-3">
-        <Wordmark />
+        {/* The navigation rail, which replaces the tab bar, already shows the mark. */}
+        <View>{hasTabBar && <Wordmark />}</View>
         {!frozenPhotoUri && (
           <Chip
             role="switch"
@@ -83,6 +91,7 @@ export function CameraScreen(): ReactElement {
         )}
       </View>
       {!frozenPhotoUri && renderCamera()}
+      {!isPending && <ImageDropTarget onImage={readExistingPhoto} />}
       {isPending && <ReadingProgress onCancel={cancelReading} />}
       {error && frozenPhotoUri !== null && (
         <ReadingFailure

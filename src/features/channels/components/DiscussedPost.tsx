@@ -2,13 +2,13 @@ import { getPostPreview, type Post, type PublicUser } from '@samesky/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Card } from '../../../shared/components/Card';
 import { IconButton } from '../../../shared/components/IconButton';
 import { RemoteImage } from '../../../shared/components/RemoteImage';
 import { Sheet } from '../../../shared/components/Sheet';
 import { Text } from '../../../shared/components/Text';
+import { useIsKeyboardVisible } from '../../../shared/hooks/useIsKeyboardVisible';
 import { ImageViewer, LinkedText } from '../../messages';
 import { getExcerpt } from '../services/excerpt';
 import { PostImage } from './PostImage';
@@ -39,7 +39,7 @@ function PostByline({ post, author }: DiscussedPostProps): ReactElement {
 /** The post above its discussion. It gives its space to the comments while the keyboard is open. */
 export function DiscussedPost({ post, author }: DiscussedPostProps): ReactElement | null {
   const { t } = useTranslation('channels');
-  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [overlay, setOverlay] = useState<'text' | 'image' | null>(null);
   if (isKeyboardVisible) return null;
 

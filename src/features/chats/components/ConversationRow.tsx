@@ -10,6 +10,7 @@ import { Text } from '../../../shared/components/Text';
 import { useTimeFormatter } from '../../../shared/format/timeFormatter';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useCurrentUser } from '../../../shared/session/useSession';
+import { usePane } from '../../../shared/shell/PaneContext';
 import { getActivityTime, isChannel, type Conversation } from '../services/conversations';
 import { ChatPicture } from './ChatPicture';
 
@@ -53,6 +54,7 @@ export const ConversationRow = memo(function ConversationRow({
   const navigation = useAppNavigation();
   const user = useCurrentUser();
   const { id, name, isMuted, unreadCount } = conversation;
+  const isOpen = usePane().openConversationId === id;
 
   function openConversation(): void {
     if (isChannel(conversation)) navigation.navigate('Channel', { channelId: id });
@@ -62,9 +64,11 @@ export const ConversationRow = memo(function ConversationRow({
   return (
     <Pressable
       role="button"
+      aria-current={isOpen}
       onPress={openConversation}
       className="flex-row items-center gap-3 px-5 py-3 active:bg-card"
     >
+      {isOpen && <View className="absolute inset-x-2.5 inset-y-1 rounded-card bg-control" />}
       {isChannel(conversation) ? (
         <ChannelCover channel={conversation} />
       ) : (

@@ -8,6 +8,7 @@ import { CharacterCounter } from '../../../shared/components/CharacterCounter';
 import { IconButton } from '../../../shared/components/IconButton';
 import { Text } from '../../../shared/components/Text';
 import { useImagePicker } from '../../../shared/hooks/useImagePicker';
+import { ImageDropTarget, SubmitOnEnter } from '../../../shared/shell/shellInput';
 import { useDraft } from '../hooks/useDraft';
 import type { MessageContent } from '../store/outboxEntry';
 import { AttachmentPreview } from './AttachmentPreview';
@@ -31,12 +32,13 @@ export function Composer({ draftKey, placeholder, onSend }: ComposerProps): Reac
   const excessCount = countCharacters(trimmedText) - limit;
   const canSend = excessCount <= 0 && (trimmedText !== '' || image !== null);
 
-  async function attachImage(): Promise<void> {
-    const pickedImage = await pickImage();
+  async function attachImage(droppedUri?: string): Promise<void> {
+    const pickedImage = await pickImage(droppedUri);
     if (pickedImage) setImage(pickedImage);
   }
 
   function sendContent(): void {
+    if (!canSend) return;
     onSend({ text: trimmedText || null, image });
     changeText('');
     setImage(null);
@@ -44,6 +46,7 @@ export function Composer({ draftKey, placeholder, onSend }: ComposerProps): Reac
 
   return (
     <View className="gap-1 px-3.5 pt-2">
+      <ImageDropTarget onImage={attachImage} />
       {image && <AttachmentPreview image={image} onRemove={() => setImage(null)} />}
       <View className="flex-row justify-end gap-3 px-1">
         {excessCount > 0 && (
@@ -60,11 +63,13 @@ export function Composer({ draftKey, placeholder, onSend }: ComposerProps): Reac
           accessibilityLabel={t('composer.addPhoto')}
           onPress={attachImage}
         />
-        <ComposerInput
-          text={text}
-          placeholder={image ? t('composer.caption') : placeholder}
-          onChangeText={changeText}
-        />
+        <SubmitOnEnter onSubmit={sendContent}>
+          <ComposerInput
+            text={text}
+            placeholder={image ? t('composer.caption') : placeholder}
+            onChangeText={changeText}
+          />
+        </SubmitOnEnter>
         <IconButton
           icon="arrow-upward"
           variant="primary"

@@ -84,6 +84,7 @@ export function MessageBubble({
   return (
     <MessagePressable
       message={message}
+      triggerPlacement={isOwn ? 'left' : 'right'}
       className={clsx(
         'max-w-[520px] shrink rounded-card p-1.5',
         isOwn ? 'rounded-br-md bg-outgoing' : 'rounded-bl-md bg-raised',

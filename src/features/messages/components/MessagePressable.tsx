@@ -3,6 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, type AccessibilityActionEvent } from 'react-native';
 
+import type { ActionsTriggerProps } from '../../../shared/shell/ShellContext';
+import { ActionsTrigger } from '../../../shared/shell/shellInput';
 import { useConversation } from '../hooks/useConversation';
 import { useOpenLink } from '../hooks/useOpenLink';
 import { splitLinks } from '../layout/splitLinks';
@@ -12,6 +14,7 @@ const LONG_PRESS_DELAY_MS = 300;
 
 interface MessagePressableProps {
   message: ListedMessage;
+  triggerPlacement: ActionsTriggerProps['placement'];
   className: string;
   children: ReactNode;
 }
@@ -22,6 +25,7 @@ interface MessagePressableProps {
  */
 export function MessagePressable({
   message,
+  triggerPlacement,
   className,
   children,
 }: MessagePressableProps): ReactElement {
@@ -55,6 +59,11 @@ export function MessagePressable({
       className={clsx('active:opacity-80', className)}
     >
       {children}
+      <ActionsTrigger
+        accessibilityLabel={t('actions.open')}
+        placement={triggerPlacement}
+        onOpen={() => openActions(message)}
+      />
     </Pressable>
   );
 }

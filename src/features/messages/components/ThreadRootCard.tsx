@@ -36,7 +36,11 @@ export function ThreadRootCard({ message }: { message: Message }): ReactElement 
   return (
     <View className="mx-3.5 mb-1 max-h-[50%] overflow-hidden rounded-card bg-card">
       <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
-        <MessagePressable message={message} className="flex-row gap-3 p-3.5">
+        <MessagePressable
+          message={message}
+          triggerPlacement="corner"
+          className="flex-row gap-3 p-3.5"
+        >
           {message.image && (
             <RemoteImage
               url={message.image.thumbnailUrl}

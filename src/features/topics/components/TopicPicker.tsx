@@ -1,4 +1,3 @@
-import { Portal } from '@gorhom/portal';
 import { countCharacters, foldLabel, LABEL_MAX_LENGTH, labelSchema } from '@samesky/contract';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,10 +5,10 @@ import { ScrollView, View } from 'react-native';
 
 import { IconButton } from '../../../shared/components/IconButton';
 import { KeyboardAvoider } from '../../../shared/components/KeyboardAvoider';
+import { Overlay } from '../../../shared/components/Overlay';
 import { Screen } from '../../../shared/components/Screen';
 import { SearchField } from '../../../shared/components/SearchField';
 import { Text } from '../../../shared/components/Text';
-import { useBackButton } from '../../../shared/hooks/useBackButton';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { TopicCatalog } from './TopicCatalog';
 import { TopicCompletionList } from './TopicCompletionList';
@@ -90,25 +89,21 @@ export function TopicPicker(pickerProps: TopicPickerProps): ReactElement {
   const { t } = useTranslation('topics');
   const navigation = useAppNavigation();
   const { onClose } = pickerProps;
-  useBackButton(onClose);
   // A link or notification can open another screen, which the picker would otherwise cover.
   useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
 
   return (
-    <Portal>
-      <View
-        testID="topicPicker"
-        role="dialog"
-        aria-modal
-        aria-label={t('picker.title')}
-        className="absolute inset-0"
-      >
-        <Screen>
-          <KeyboardAvoider>
-            <PickerContent {...pickerProps} />
-          </KeyboardAvoider>
-        </Screen>
-      </View>
-    </Portal>
+    <Overlay
+      variant="page"
+      testID="topicPicker"
+      accessibilityLabel={t('picker.title')}
+      onClose={onClose}
+    >
+      <Screen>
+        <KeyboardAvoider>
+          <PickerContent {...pickerProps} />
+        </KeyboardAvoider>
+      </Screen>
+    </Overlay>
   );
 }

@@ -1,0 +1,29 @@
+import { BackHandler } from 'react-native';
+
+import { createBackButtonAdapter } from './backButton';
+
+function subscribe() {
+  const listener = jest.fn();
+  const remove = jest.fn();
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener').mockReturnValue({ remove });
+  const unsubscribe = createBackButtonAdapter().subscribeToPresses(listener);
+  const pressBackButton = addEventListener.mock.lastCall?.[1];
+  return { listener, remove, unsubscribe, pressBackButton };
+}
+
+test('passes a press to the listener and consumes it', () => {
+  const { listener, pressBackButton } = subscribe();
+
+  const isConsumed = pressBackButton?.();
+
+  expect(listener).toHaveBeenCalledTimes(1);
+  expect(isConsumed).toBe(true);
+});
+
+test('releases the back button when the listener unsubscribes', () => {
+  const { remove, unsubscribe } = subscribe();
+
+  unsubscribe();
+
+  expect(remove).toHaveBeenCalledTimes(1);
+});

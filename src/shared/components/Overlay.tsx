@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { useShell, type OverlayProps } from '../shell/ShellContext';
+
+/**
+ * A modal layer that is open while it is mounted. Its children render at the app's root, above
+ * the tab bar, so they cannot read a context that a screen provides.
+ */
+export function Overlay(overlayProps: OverlayProps): ReactElement {
+  const shell = useShell();
+  return <shell.Overlay {...overlayProps} />;
+}
