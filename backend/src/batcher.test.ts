@@ -1,4 +1,4 @@
-import { createBatcher } from './batcher';
+import { createBatcher, createKeyedBatcher } from './batcher';
 
 function createRecordingBatcher(maxBatchSize: number) {
   const batches: string[][] = [];
@@ -31,4 +31,20 @@ it('rejects only the items of a failed batch', async () => {
   const results = await Promise.allSettled(['invalid', 'b'].map(addItem));
 
   expect(results.map(result => result.status)).toEqual(['rejected', 'fulfilled']);
+});
+
+it('batches the items of each key separately', async () => {
+  const { addItem } = createKeyedBatcher(10, async (items: string[]) => items);
+
+  const batches = await Promise.all([addItem('x', 'a'), addItem('y', 'b'), addItem('x', 'c')]);
+
+  expect(batches).toEqual([['a', 'c'], ['b'], ['a', 'c']]);
+});
+
+it('forgets a key once its batch has failed', async () => {
+  const batcher = createKeyedBatcher(10, () => Promise.reject(new Error('The batch failed')));
+
+  await Promise.allSettled([batcher.addItem('x', 'a')]);
+
+  expect(batcher.hasPendingItems('x')).toBe(false);
 });
