@@ -67,7 +67,12 @@ export function Button({
         {isLoading && (
           <ActivityIndicator aria-hidden color={colors[tone]} className="absolute inset-0" />
         )}
-        <View className={clsx('shrink flex-row items-center gap-2', isLoading && 'opacity-0')}>
+        {/* A change of opacity re-parents the children of a collapsable view. On Android that
+            crashes if the screen is closing, as a form's screen is when its request ends. */}
+        <View
+          collapsable={false}
+          className={clsx('shrink flex-row items-center gap-2', isLoading && 'opacity-0')}
+        >
           {icon && <Icon name={icon} size={20} tone={tone} />}
           <Text variant="bodyStrong" tone={tone} className="shrink text-center">
             {label}

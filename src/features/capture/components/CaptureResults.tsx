@@ -52,7 +52,12 @@ export function CaptureResults({ capture }: { capture: Capture }): ReactElement 
     <View className="flex-1 bg-background">
       <Animated.ScrollView refreshControl={refreshControl} onScroll={handleScroll}>
         <CaptureHeader editor={editor} photoUri={photoUri} onOpenPicker={openPicker} />
-        <View aria-busy={editor.isSaving} className={clsx('pb-6', editor.isSaving && 'opacity-50')}>
+        {/* Not collapsable, for the reason given in `Button`. */}
+        <View
+          collapsable={false}
+          aria-busy={editor.isSaving}
+          className={clsx('pb-6', editor.isSaving && 'opacity-50')}
+        >
           <QueryView query={suggestionsQuery}>
             {suggestions => <SuggestionSections suggestions={suggestions} labels={editor.labels} />}
           </QueryView>

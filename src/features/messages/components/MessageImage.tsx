@@ -41,7 +41,12 @@ export function MessageImage({ image, uploadProgress }: MessageImageProps): Reac
   const aspectRatio = clamp(image.width / image.height, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
   return (
     <View className="w-full overflow-hidden rounded-[14px] bg-card" style={{ aspectRatio }}>
-      <View role="img" aria-label={t('photo')} className="flex-1 items-center justify-center">
+      <View
+        collapsable={false}
+        role="img"
+        aria-label={t('photo')}
+        className="flex-1 items-center justify-center"
+      >
         <Icon name="image" size={32} tone="pressed" />
         {/* The keys keep a recycled row from showing its previous photo. */}
         {'uri' in image ? (
