@@ -5,6 +5,7 @@ import type { Adapters } from '../platform/adapters';
 import type { Shell } from '../shared/shell/ShellContext';
 import { AppRoot } from './AppRoot';
 import { NativeStack } from './phone/NativeStack';
+import { PhoneFormFrame } from './phone/PhoneFormFrame';
 import { PhoneKeyboardAvoider } from './phone/PhoneKeyboardAvoider';
 import { PhoneKeyboardProvider } from './phone/PhoneKeyboardProvider';
 import { PhoneOverlay } from './phone/PhoneOverlay';
@@ -13,6 +14,7 @@ const PHONE_SHELL: Shell = {
   RootStack: NativeStack,
   Overlay: PhoneOverlay,
   KeyboardAvoider: PhoneKeyboardAvoider,
+  FormFrame: PhoneFormFrame,
 };
 
 /** The phone app. */

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useBottomInset } from '../../shared/navigation/insets';
 
-const KEYBOARD_GAP = 8;
+export const KEYBOARD_GAP = 8;
 
 export function PhoneKeyboardAvoider({ children }: { children: ReactNode }): ReactElement {
   const bottomInset = useBottomInset();

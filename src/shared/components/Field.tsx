@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { Text } from './Text';
 
@@ -15,6 +15,11 @@ interface FieldProps {
 
 /** The label, hint and error around any form control. */
 export function Field({ label, children, accessory, hint, error }: FieldProps): ReactElement {
+  // On a phone, the role `alert` announces nothing.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
   return (
     <View className="gap-2">
       <View className="flex-row justify-between gap-3 px-1">

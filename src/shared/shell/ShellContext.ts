@@ -31,6 +31,12 @@ export interface OverlayProps extends SurfaceProps {
   variant: 'sheet' | 'page';
 }
 
+export interface FormLayoutProps {
+  children: ReactNode;
+  /** The submit button. It stays above the keyboard. */
+  footer: ReactNode;
+}
+
 export interface ActionsTriggerProps {
   accessibilityLabel: string;
   /** Where the button appears, relative to the parent view. */
@@ -52,6 +58,8 @@ export interface Shell {
   RootStack: ComponentType<RootStackProps>;
   Overlay: ComponentType<OverlayProps>;
   KeyboardAvoider: ComponentType<{ children: ReactNode }>;
+  /** Keeps a form's focused field in view. A browser does that by itself. */
+  FormFrame?: ComponentType<FormLayoutProps>;
   tabBackBehavior?: TabRouterOptions['backBehavior'];
 
   // Input from a mouse and a physical keyboard, which the phone app does not handle.
