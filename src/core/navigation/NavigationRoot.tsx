@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 
 import { MessagingProvider } from '../../features/messages';
 import { useAdapters } from '../../platform/AdaptersContext';
+import { DialogHost } from '../../shared/components/Dialog';
 import { colors } from '../../shared/theme/tokens';
 import { SignedInShell } from '../providers/SignedInShell';
 import { createLinking, takeInitialState, type LinkState } from './linking';
@@ -39,6 +40,7 @@ export function NavigationRoot({
     <PortalProvider>
       <RootNavigator isSignedIn={isSignedIn} />
       {isSignedIn && isReady && <SignedInShell />}
+      <DialogHost />
     </PortalProvider>
   );
   return (

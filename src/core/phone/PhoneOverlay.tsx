@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import type { ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useBackButton } from '../../shared/hooks/useBackButton';
@@ -13,13 +13,18 @@ export function PhoneOverlay({
   onClose,
   children,
 }: OverlayProps): ReactElement {
+  const overlayId = useId();
   useBackButton(onClose);
   return (
     <Portal>
       <View
+        // The portal host renders its nodes without keys, and would reuse a closed overlay's views.
+        key={overlayId}
         testID={testID}
         role="dialog"
-        aria-modal
+        // A native `View` ignores `aria-modal`.
+        accessibilityViewIsModal
+        onAccessibilityEscape={onClose}
         aria-label={accessibilityLabel}
         className="absolute inset-0"
       >

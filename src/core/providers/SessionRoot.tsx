@@ -5,16 +5,15 @@ import { useStore } from 'zustand';
 
 import { useAdapters } from '../../platform/AdaptersContext';
 import { createSessionStore, SESSION_STORAGE_KEY } from '../../shared/session/sessionStore';
-import { createLinkState } from '../navigation/linking';
+import type { LinkState } from '../navigation/linking';
 import { NavigationRoot } from '../navigation/NavigationRoot';
 import { AccountProvider } from './AccountProvider';
 
 /** Restores the stored session, and remounts everything below it when the account changes. */
-export function SessionRoot(): ReactElement {
+export function SessionRoot({ linkState }: { linkState: LinkState }): ReactElement {
   const adapters = useAdapters();
   const { showBoundary } = useErrorBoundary();
   const [sessionStore] = useState(() => createSessionStore(adapters));
-  const [linkState] = useState(createLinkState);
   const isRestored = useStore(sessionStore, state => state.isRestored);
   const userId = useStore(sessionStore, state => state.session?.user.id ?? null);
 

@@ -1,9 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { create } from 'zustand';
 
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
+import { useCloseOnNavigation } from '../navigation/useCloseOnNavigation';
 import { Button } from './Button';
 import { Text } from './Text';
 
@@ -36,12 +38,14 @@ export function requestConfirmation(confirmation: Confirmation): Promise<boolean
   return new Promise(resolve => useDialogStore.setState({ dialog: { ...confirmation, resolve } }));
 }
 
-export function DialogHost(): ReactElement | null {
+function ConfirmationDialog({ dialog }: { dialog: Confirmation }): ReactElement {
   const { t } = useTranslation();
-  const dialog = useDialogStore(state => state.dialog);
-  useEffect(() => cancelDialog, []);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  useCloseOnNavigation(cancelDialog);
+  useEffect(() => {
+    if (isKeyboardVisible) Keyboard.dismiss();
+  }, [isKeyboardVisible]);
 
-  if (!dialog) return null;
   return (
     <Modal
       transparent
@@ -54,6 +58,7 @@ export function DialogHost(): ReactElement | null {
         testID="dialog"
         className="bg-backdrop"
         contentContainerClassName="grow justify-center px-5 py-12"
+        keyboardShouldPersistTaps="handled"
       >
         <Animated.View entering={FadeInDown.duration(180)}>
           <View className="w-full max-w-sm gap-2 self-center rounded-sheet bg-raised p-6">
@@ -78,4 +83,11 @@ export function DialogHost(): ReactElement | null {
       </ScrollView>
     </Modal>
   );
+}
+
+/** Unmounting cancels the open dialog, so that it does not outlive its account. */
+export function DialogHost(): ReactElement | null {
+  const dialog = useDialogStore(state => state.dialog);
+  useEffect(() => cancelDialog, []);
+  return dialog && <ConfirmationDialog dialog={dialog} />;
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useCloseOnNavigation } from '../navigation/useCloseOnNavigation';
 import { useShell, type OverlayProps } from '../shell/ShellContext';
 
 /**
@@ -8,5 +9,6 @@ import { useShell, type OverlayProps } from '../shell/ShellContext';
  */
 export function Overlay(overlayProps: OverlayProps): ReactElement {
   const shell = useShell();
+  useCloseOnNavigation(overlayProps.onClose);
   return <shell.Overlay {...overlayProps} />;
 }

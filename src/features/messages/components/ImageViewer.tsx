@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Modal, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Keyboard, Modal, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { IconButton } from '../../../shared/components/IconButton';
 import { RemoteImage } from '../../../shared/components/RemoteImage';
+import { useCloseOnNavigation } from '../../../shared/navigation/useCloseOnNavigation';
 import { colors } from '../../../shared/theme/tokens';
 import { useImageSize } from '../hooks/useImageSize';
 import { useZoomGestures } from '../hooks/useZoomGestures';
@@ -28,6 +29,8 @@ export function ImageViewer({ url, onClose }: ImageViewerProps): ReactElement {
     imageSize.data,
     onClose,
   );
+  useCloseOnNavigation(onClose);
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Modal

@@ -1,5 +1,5 @@
 import { countCharacters, foldLabel, LABEL_MAX_LENGTH, labelSchema } from '@samesky/contract';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -9,7 +9,6 @@ import { Overlay } from '../../../shared/components/Overlay';
 import { Screen } from '../../../shared/components/Screen';
 import { SearchField } from '../../../shared/components/SearchField';
 import { Text } from '../../../shared/components/Text';
-import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { TopicCatalog } from './TopicCatalog';
 import { TopicCompletionList } from './TopicCompletionList';
 
@@ -87,17 +86,12 @@ function PickerContent({
  */
 export function TopicPicker(pickerProps: TopicPickerProps): ReactElement {
   const { t } = useTranslation('topics');
-  const navigation = useAppNavigation();
-  const { onClose } = pickerProps;
-  // A link or notification can open another screen, which the picker would otherwise cover.
-  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
-
   return (
     <Overlay
       variant="page"
       testID="topicPicker"
       accessibilityLabel={t('picker.title')}
-      onClose={onClose}
+      onClose={pickerProps.onClose}
     >
       <Screen>
         <KeyboardAvoider>
