@@ -1,16 +1,16 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, FlatList, type FlatListProps } from 'react-native';
 
+import { loadNextPage } from '../api/pagination';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { useBottomInset } from '../navigation/insets';
 import { colors, SCREEN_MARGIN } from '../theme/tokens';
 import { Button } from './Button';
 import { QueryView } from './QueryView';
 
-interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
+interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data'> {
   /** An infinite query with `select: flattenPages`. */
   query: UseInfiniteQueryResult<Item[]>;
 }
@@ -30,21 +30,21 @@ export function PagedList<Item>({ query, ...listProps }: PagedListProps<Item>): 
   const refreshControl = usePullToRefresh(query.refetch);
   const bottomInset = useBottomInset();
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
-
   return (
     <QueryView query={query}>
       {items => (
-        <FlashList
+        // In a browser, FlashList can throw when its last row is removed while it is measured.
+        <FlatList
           data={items}
-          onEndReached={loadNextPage}
+          onEndReached={() => loadNextPage(query)}
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: bottomInset }}
+          contentContainerStyle={{
+            flexGrow: 1,
+            paddingHorizontal: SCREEN_MARGIN,
+            paddingBottom: bottomInset,
+          }}
           ListFooterComponent={<NextPageStatus query={query} />}
           {...listProps}
         />

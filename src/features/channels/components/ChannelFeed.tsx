@@ -5,6 +5,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { loadNextPage } from '../../../shared/api/pagination';
 import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { NextPageStatus } from '../../../shared/components/PagedList';
@@ -49,13 +50,6 @@ export function ChannelFeed({ channel, postsQuery }: ChannelFeedProps): ReactEle
     listRef.current?.scrollToTop({ animated: true });
   }
 
-  async function loadNextPage(): Promise<void> {
-    if (!postsQuery.hasNextPage) return;
-    // Cancelling a running refetch would lose the changes that it catches up on.
-    if (postsQuery.isRefetching) await postsQuery.refetch({ cancelRefetch: false });
-    await postsQuery.fetchNextPage({ cancelRefetch: false });
-  }
-
   return (
     <>
       <ChannelTopBar channel={channel} showsName={isScrolled} onNamePress={scrollToTop} />
@@ -68,7 +62,7 @@ export function ChannelFeed({ channel, postsQuery }: ChannelFeedProps): ReactEle
           getItemType={post => (post.image ? 'image' : 'text')}
           renderItem={({ item }) => <PostCard post={item} onOpenOptions={setSelectedPostId} />}
           onScroll={handleScroll}
-          onEndReached={loadNextPage}
+          onEndReached={() => loadNextPage(postsQuery)}
           refreshControl={refreshControl}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: bottomInset }}

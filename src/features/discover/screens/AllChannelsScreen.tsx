@@ -14,10 +14,9 @@ import { ChannelRow } from '../components/ChannelRow';
 import { usePublicChannels } from '../hooks/usePublicChannels';
 
 function renderChannel({ item }: { item: DiscoverChannel }): ReactElement {
-  // The key keeps a recycled row from showing another channel's pending follow.
   return (
     <View className="py-1.5">
-      <ChannelRow key={item.id} channel={item} footerText={item.description} />
+      <ChannelRow channel={item} footerText={item.description} />
     </View>
   );
 }

@@ -23,8 +23,7 @@ export function DmRequestsScreen(): ReactElement {
       <PagedList
         query={requestsQuery}
         keyExtractor={request => request.id}
-        // The key keeps a recycled cell from showing another request's pending answer.
-        renderItem={({ item }) => <DmRequestCard key={item.id} request={item} />}
+        renderItem={({ item }) => <DmRequestCard request={item} />}
         ListHeaderComponent={requestsQuery.data?.length ? intro : null}
         ListEmptyComponent={
           <EmptyState

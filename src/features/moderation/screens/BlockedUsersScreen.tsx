@@ -31,8 +31,7 @@ function renderBlockedUser({ item: user }: { item: PublicUser }): ReactElement {
     <ListRow
       leading={<Avatar user={user} size={44} />}
       title={user.username}
-      // The list recycles rows. The key keeps one user's pending state from showing on another.
-      trailing={<UnblockButton key={user.id} user={user} />}
+      trailing={<UnblockButton user={user} />}
     />
   );
 }

@@ -69,8 +69,7 @@ function DeviceRow({ session }: { session: DeviceSession }): ReactElement {
             </Text>
           )
         }
-        // The list recycles rows. The key keeps one session's pending state from showing on another.
-        trailing={!isCurrent && <SignOutButton key={id} sessionId={id} deviceName={deviceName} />}
+        trailing={!isCurrent && <SignOutButton sessionId={id} deviceName={deviceName} />}
       />
     </View>
   );
