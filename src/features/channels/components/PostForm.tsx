@@ -13,6 +13,7 @@ import { Text } from '../../../shared/components/Text';
 import { TextInput } from '../../../shared/components/TextInput';
 import { showErrorToast, showToast } from '../../../shared/components/Toast';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
+import { ImageDropTarget } from '../../../shared/shell/shellInput';
 import { usePostDraft } from '../hooks/usePostDraft';
 import { useSavePost } from '../hooks/useSavePost';
 import { getDraftStorageKey, getDraftText } from '../services/postDraft';
@@ -69,6 +70,7 @@ export function PostForm({ channelId, post }: PostFormProps): ReactElement {
   return (
     <KeyboardAvoider>
       <View className="flex-1 gap-2 px-5">
+        {!isPending && <ImageDropTarget onImage={uri => attachImage(uri).catch(showErrorToast)} />}
         <View className="flex-1 gap-1.5">
           <TextInput
             aria-label={t('postEditor.textLabel')}

@@ -14,7 +14,7 @@ interface PostDraftState {
   /** False while the draft is empty, or equals the post that it edits. */
   hasChanges: boolean;
   setText(text: string): void;
-  attachImage(): Promise<void>;
+  attachImage(droppedUri?: string): Promise<void>;
   removeImage(): void;
   /** Deletes the stored draft and its image. Call it when the editor closes for good. */
   deleteStoredDraft(): void;
@@ -54,8 +54,8 @@ export function usePostDraft(storageKey: string, editedPost?: Post): PostDraftSt
     draft,
     hasChanges,
     setText: text => setDraft(currentDraft => ({ ...currentDraft, text })),
-    async attachImage() {
-      const image = await pickImage();
+    async attachImage(droppedUri) {
+      const image = await pickImage(droppedUri);
       if (!image) return;
       const key = device.createUuid();
       await images.storeImage(key, image.uri);
