@@ -1,3 +1,4 @@
+export { BanList } from './components/BanList';
 export { openReportSheet, ReportSheetHost } from './components/ReportSheet';
 export { useBlockActions } from './hooks/useBlocks';
 export { BlockedUsersScreen } from './screens/BlockedUsersScreen';

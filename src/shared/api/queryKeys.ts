@@ -9,6 +9,7 @@ export const queryKeys = {
   chat: (chatId: string) => ['chat', chatId] as const,
   channelList: () => ['channelList'] as const,
   channel: (channelId: string) => ['channel', channelId] as const,
+  bans: (chatOrChannelId: string) => ['bans', chatOrChannelId] as const,
   discover: () => ['discover'] as const,
   suggestions: () => ['suggestions'] as const,
   profiles: () => ['profiles'] as const,

@@ -8,12 +8,12 @@ import { Button } from '../../../shared/components/Button';
 import { Text } from '../../../shared/components/Text';
 import { showToast } from '../../../shared/components/Toast';
 import { FormLayout } from '../../../shared/forms/FormLayout';
+import { useRemainingSeconds } from '../../../shared/hooks/useRemainingSeconds';
 import { getCodeErrorText } from '../emailCode';
-import { useCountdown } from '../hooks/useCountdown';
 import { useCodeRequest, useCodeVerification } from '../hooks/useEmailCode';
 import { CodeField } from './CodeField';
 
-const RESEND_DELAY_SECONDS = 30;
+const RESEND_DELAY_MS = 30_000;
 
 interface CodeStepProps {
   email: string;
@@ -25,7 +25,8 @@ export function CodeStep({ email, onChangeEmail, onVerified }: CodeStepProps): R
   const { t } = useTranslation('auth');
   const [code, setCode] = useState('');
   const [errorText, setErrorText] = useState<string>();
-  const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
+  const [sentAtMs, setSentAtMs] = useState(() => Date.now());
+  const remainingSeconds = useRemainingSeconds(sentAtMs + RESEND_DELAY_MS);
   const codeRequest = useCodeRequest();
   const verification = useCodeVerification(email);
 
@@ -53,7 +54,7 @@ export function CodeStep({ email, onChangeEmail, onVerified }: CodeStepProps): R
       onSuccess() {
         setCode('');
         setErrorText(undefined);
-        restartCountdown();
+        setSentAtMs(Date.now());
         showToast(t('code.resent'));
       },
       onError: error => setErrorText(getCodeErrorText(error)),

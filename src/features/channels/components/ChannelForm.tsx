@@ -5,6 +5,7 @@ import {
   NAME_MAX_LENGTH,
   type Channel,
   type Coordinates,
+  type Privacy,
   type UploadedImage,
 } from '@samesky/contract';
 import { useState, type ReactElement } from 'react';
@@ -12,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
+import { requestConfirmation } from '../../../shared/components/Dialog';
 import { OptionGroup } from '../../../shared/components/OptionGroup';
 import { FormLayout } from '../../../shared/forms/FormLayout';
 import { FormTextField } from '../../../shared/forms/FormTextField';
@@ -58,15 +60,25 @@ export function ChannelForm({ channel, onSaved }: ChannelFormProps): ReactElemen
     form.setValue('lng', coordinates?.lng ?? null, AS_USER_INPUT);
   }
 
-  const submitForm = form.handleSubmit(request =>
+  async function confirmPublication(privacy: Privacy): Promise<boolean> {
+    if (channel?.privacy !== 'private' || privacy === 'private') return true;
+    return requestConfirmation({
+      title: t('editor.publication.title'),
+      message: t('editor.publication.message'),
+      confirmLabel: t('editor.publication.confirm'),
+    });
+  }
+
+  const submitForm = form.handleSubmit(async request => {
+    if (!(await confirmPublication(request.privacy))) return;
     saving.mutate(request, {
       onError: error => showSubmitError(form, error),
       onSuccess(savedChannel) {
         markAsSaved();
         onSaved(savedChannel);
       },
-    }),
-  );
+    });
+  });
 
   return (
     <FormLayout
@@ -138,7 +150,11 @@ export function ChannelForm({ channel, onSaved }: ChannelFormProps): ReactElemen
       />
       <LocationField
         value={getCoordinates(values)}
-        description={t('editor.locationDescription')}
+        description={t(
+          values.privacy === 'public'
+            ? 'editor.locationDescription'
+            : 'editor.privateLocationDescription',
+        )}
         onChange={setLocation}
       />
       {channel && (

@@ -1,4 +1,4 @@
-import type { Follower, PublicUser } from '@samesky/contract';
+import type { Follower } from '@samesky/contract';
 import {
   useInfiniteQuery,
   useMutation,
@@ -11,12 +11,7 @@ import { cursorPagination, flattenPages } from '../../../shared/api/pagination';
 import { queryKeys } from '../../../shared/api/queryKeys';
 import { useHttp } from '../../../shared/session/AccountContext';
 import { channelKeys } from '../services/channelKeys';
-import {
-  fetchBannedUsers,
-  fetchFollowers,
-  liftBan,
-  removeFollower,
-} from '../services/followService';
+import { fetchFollowers, removeFollower } from '../services/followService';
 
 export function useFollowers(channelId: string): UseInfiniteQueryResult<Follower[]> {
   const http = useHttp();
@@ -30,16 +25,6 @@ export function useFollowers(channelId: string): UseInfiniteQueryResult<Follower
   });
 }
 
-export function useBannedUsers(channelId: string): UseInfiniteQueryResult<PublicUser[]> {
-  const http = useHttp();
-  return useInfiniteQuery({
-    ...cursorPagination,
-    queryKey: channelKeys.bannedUsers(channelId),
-    queryFn: ({ pageParam }) => fetchBannedUsers(http, channelId, pageParam),
-    select: flattenPages,
-  });
-}
-
 export function useRemoveFollower(
   channelId: string,
 ): UseMutationResult<void, Error, { userId: string; shouldBan: boolean }> {
@@ -48,16 +33,10 @@ export function useRemoveFollower(
   return useMutation({
     mutationFn: ({ userId, shouldBan }) => removeFollower(http, channelId, userId, shouldBan),
     // A refusal can mean that the user had already unfollowed, so the list is refetched then too.
-    onSettled: () => queryClient.invalidateQueries({ queryKey: queryKeys.channel(channelId) }),
-  });
-}
-
-export function useLiftBan(channelId: string): UseMutationResult<void, Error, string> {
-  const http = useHttp();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: userId => liftBan(http, channelId, userId),
-    onSuccess: () =>
-      queryClient.invalidateQueries({ queryKey: channelKeys.bannedUsers(channelId) }),
+    onSettled: () =>
+      Promise.all([
+        queryClient.invalidateQueries({ queryKey: queryKeys.channel(channelId) }),
+        queryClient.invalidateQueries({ queryKey: queryKeys.bans(channelId) }),
+      ]),
   });
 }

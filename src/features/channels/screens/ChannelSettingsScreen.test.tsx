@@ -80,6 +80,20 @@ describe('editor', () => {
     });
   });
 
+  it.each([
+    ['Make public', 'public'],
+    ['Cancel', 'private'],
+  ])('asks before it publishes a private channel: "%s" leaves it %s', async (answer, privacy) => {
+    const { fetchChannel } = await openSettings('owner', 'private');
+    await pressButton('Edit channel');
+    await pressControl('radio', 'Public');
+    await pressButton('Save');
+
+    await pressDialogButton(answer);
+
+    await waitFor(async () => expect(await fetchChannel()).toMatchObject({ privacy }));
+  });
+
   it("shows the server's refusal of a name and keeps the text", async () => {
     await openSettings('owner');
 
@@ -134,8 +148,8 @@ describe('followers', () => {
     await screen.findByText('@mira was banned');
 
     await pressControl('radio', 'Banned');
-    await pressButton('Lift ban on mira');
+    await pressButton('Lift the ban on mira');
 
-    expect(await screen.findByText('No one is banned')).toBeOnTheScreen();
+    expect(await screen.findByText('Nobody is banned')).toBeOnTheScreen();
   });
 });

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Chip } from '../../../shared/components/Chip';
+import { FilterChips } from '../../../shared/components/FilterChips';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { BannedUserList } from '../components/BannedUserList';
+import { BanList } from '../../moderation';
+import { openUserSheet } from '../../profile';
 import { FollowerList } from '../components/FollowerList';
 import { OwnedChannelView } from '../components/OwnedChannelView';
 import { useChannel } from '../hooks/useChannel';
@@ -25,22 +25,15 @@ export function FollowersScreen({ route }: ScreenProps<'Followers'>): ReactEleme
       <OwnedChannelView channelId={channelId}>
         {channel => (
           <>
-            <View role="radiogroup" className="flex-row gap-2 px-5 pb-1">
-              {FILTERS.map(filter => (
-                <Chip
-                  key={filter}
-                  role="radio"
-                  label={t(`followers.${filter}`)}
-                  isChecked={filter === selectedFilter}
-                  variant={filter === selectedFilter ? 'selected' : 'neutral'}
-                  onPress={() => setSelectedFilter(filter)}
-                />
-              ))}
-            </View>
+            <FilterChips
+              options={FILTERS.map(value => ({ value, label: t(`followers.${value}`) }))}
+              value={selectedFilter}
+              onChange={setSelectedFilter}
+            />
             {selectedFilter === 'following' ? (
               <FollowerList channel={channel} />
             ) : (
-              <BannedUserList channelId={channelId} />
+              <BanList scope={{ kind: 'channel', id: channelId }} onSelect={openUserSheet} />
             )}
           </>
         )}

@@ -1,4 +1,4 @@
-import type { Channel, Follower, Page, PublicUser } from '@samesky/contract';
+import type { Channel, Follower, Page } from '@samesky/contract';
 import type { AxiosInstance } from 'axios';
 
 export async function followChannel(
@@ -47,21 +47,4 @@ export async function removeFollower(
   shouldBan: boolean,
 ): Promise<void> {
   await http.delete(`/channels/${channelId}/followers/${userId}`, { params: { ban: shouldBan } });
-}
-
-export async function fetchBannedUsers(
-  http: AxiosInstance,
-  channelId: string,
-  cursor?: string,
-): Promise<Page<PublicUser>> {
-  return (await http.get<Page<PublicUser>>(`/channels/${channelId}/bans`, { params: { cursor } }))
-    .data;
-}
-
-export async function liftBan(
-  http: AxiosInstance,
-  channelId: string,
-  userId: string,
-): Promise<void> {
-  await http.delete(`/channels/${channelId}/bans/${userId}`);
 }

@@ -38,7 +38,7 @@ function getPreviewText(t: TFunction<'chats'>, conversation: Conversation, userI
 
 function StatusIcon({ name, label }: { name: IconName; label: string }): ReactElement {
   return (
-    <View role="img" aria-label={label}>
+    <View collapsable={false} role="img" aria-label={label}>
       <Icon name={name} size={16} tone="muted" />
     </View>
   );
@@ -46,8 +46,10 @@ function StatusIcon({ name, label }: { name: IconName; label: string }): ReactEl
 
 export const ConversationRow = memo(function ConversationRow({
   conversation,
+  today,
 }: {
   conversation: Conversation;
+  today: Date;
 }): ReactElement {
   const { t } = useTranslation('chats');
   const { formatListTime } = useTimeFormatter();
@@ -82,7 +84,7 @@ export const ConversationRow = memo(function ConversationRow({
           {isChannel(conversation) && <StatusIcon name="campaign" label={t('list.channel')} />}
           {isMuted && <StatusIcon name="notifications-off" label={t('list.muted')} />}
           <Text variant="meta" tone="muted" className="ml-auto pl-1.5">
-            {formatListTime(getActivityTime(conversation))}
+            {formatListTime(getActivityTime(conversation), today)}
           </Text>
         </View>
         <View className="flex-row items-center gap-3">

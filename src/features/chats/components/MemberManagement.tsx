@@ -2,10 +2,11 @@ import type { Chat, Membership } from '@samesky/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FilterChips } from '../../../shared/components/FilterChips';
+import { BanList } from '../../moderation';
+import { openUserSheet } from '../../profile';
 import { useMemberRemoval } from '../hooks/useMemberRemoval';
 import { useRoleChange } from '../hooks/useRoleChange';
-import { BanList } from './BanList';
-import { FilterChips } from './FilterChips';
 import { MemberList } from './MemberList';
 import { MemberSheet } from './MemberSheet';
 
@@ -21,7 +22,7 @@ export function MemberManagement({ chat }: { chat: Chat }): ReactElement {
       <FilterChips
         options={[
           { value: 'members', label: t('members.title') },
-          { value: 'bans', label: t('bans.title') },
+          { value: 'bans', label: t('members.banned') },
         ]}
         value={section}
         onChange={setSection}
@@ -29,7 +30,10 @@ export function MemberManagement({ chat }: { chat: Chat }): ReactElement {
       {section === 'members' ? (
         <MemberList chatId={chat.id} canSelectSelf onSelect={setSelectedMember} />
       ) : (
-        <BanList chatId={chat.id} />
+        <BanList
+          scope={{ kind: 'chat', id: chat.id }}
+          onSelect={user => openUserSheet(user, chat.id)}
+        />
       )}
       {selectedMember && (
         <MemberSheet

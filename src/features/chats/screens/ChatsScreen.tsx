@@ -2,16 +2,17 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
+import { FilterChips } from '../../../shared/components/FilterChips';
 import { QueryView } from '../../../shared/components/QueryView';
 import { Screen } from '../../../shared/components/Screen';
 import { SearchField } from '../../../shared/components/SearchField';
 import { TabHeader } from '../../../shared/components/TabHeader';
 import { usePullToRefresh } from '../../../shared/hooks/usePullToRefresh';
+import { useToday } from '../../../shared/hooks/useToday';
 import { useTabBarClearance } from '../../../shared/navigation/insets';
 import { ConversationRow } from '../components/ConversationRow';
 import { CreateButton } from '../components/CreateButton';
 import { DmRequestsRow } from '../components/DmRequestsRow';
-import { FilterChips } from '../components/FilterChips';
 import { NoConversations } from '../components/NoConversations';
 import { useConversations } from '../hooks/useConversations';
 import {
@@ -30,6 +31,7 @@ export function ChatsScreen(): ReactElement {
   const conversationsQuery = useConversations();
   const refreshControl = usePullToRefresh(conversationsQuery.refetch);
   const tabBarClearance = useTabBarClearance();
+  const today = useToday();
   const isSearching = searchText !== '';
   const isSearchable = (conversationsQuery.data?.length ?? 0) >= SEARCHABLE_MIN_COUNT;
 
@@ -57,7 +59,7 @@ export function ChatsScreen(): ReactElement {
             key={filter}
             data={selectConversations(conversations, filter, searchText)}
             keyExtractor={conversation => conversation.id}
-            renderItem={({ item }) => <ConversationRow conversation={item} />}
+            renderItem={({ item }) => <ConversationRow conversation={item} today={today} />}
             ListHeaderComponent={<DmRequestsRow filter={filter} />}
             ListEmptyComponent={<NoConversations filter={filter} isSearching={isSearching} />}
             refreshControl={refreshControl}

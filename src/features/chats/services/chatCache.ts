@@ -7,7 +7,6 @@ import type { LiveChat } from './chatListUpdates';
 export const memberQueryKeys = {
   all: (chatId: string) => ['members', chatId] as const,
   search: (chatId: string, query: string) => ['members', chatId, 'search', query] as const,
-  bans: (chatId: string) => ['members', chatId, 'bans'] as const,
 };
 
 export function findListedChat(queryClient: QueryClient, chatId: string): LiveChat | undefined {
@@ -36,6 +35,7 @@ export function invalidateChatListings(queryClient: QueryClient): void {
 
 export async function invalidateMembers(queryClient: QueryClient, chatId: string): Promise<void> {
   await Promise.all([
+    queryClient.invalidateQueries({ queryKey: queryKeys.bans(chatId) }),
     queryClient.invalidateQueries({ queryKey: memberQueryKeys.all(chatId) }),
     queryClient.invalidateQueries({ queryKey: queryKeys.chat(chatId), exact: true }),
   ]);

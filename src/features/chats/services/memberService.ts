@@ -1,4 +1,4 @@
-import type { MemberQuery, Membership, Page, PublicUser, Role } from '@samesky/contract';
+import type { MemberQuery, Membership, Page, Role } from '@samesky/contract';
 import type { AxiosInstance } from 'axios';
 
 export async function fetchMembers(
@@ -26,16 +26,4 @@ export async function removeMember(
   params?: { ban: boolean },
 ): Promise<void> {
   await http.delete(`/chats/${chatId}/members/${userId}`, { params });
-}
-
-export async function fetchBannedUsers(
-  http: AxiosInstance,
-  chatId: string,
-  cursor?: string,
-): Promise<Page<PublicUser>> {
-  return (await http.get<Page<PublicUser>>(`/chats/${chatId}/bans`, { params: { cursor } })).data;
-}
-
-export async function liftBan(http: AxiosInstance, chatId: string, userId: string): Promise<void> {
-  await http.delete(`/chats/${chatId}/bans/${userId}`);
 }

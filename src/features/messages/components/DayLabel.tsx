@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '../../../shared/components/Text';
 import { useTimeFormatter } from '../../../shared/format/timeFormatter';
-import { useToday } from '../hooks/useToday';
+import { useToday } from '../../../shared/hooks/useToday';
 
 export function DayLabel({ timestamp }: { timestamp: string }): ReactElement {
   const { formatDay } = useTimeFormatter();

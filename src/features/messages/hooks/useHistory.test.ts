@@ -13,6 +13,8 @@ import {
 } from '../../../../test/fake-socket-server/messagingClient';
 import { HISTORY_PAGE_SIZE } from '../store/history';
 
+const HOUR_MS = 3_600_000;
+
 const backend = setUpTestBackend('memory');
 
 async function openChat({ texts = [] as string[], isGuest = false } = {}) {
@@ -21,13 +23,14 @@ async function openChat({ texts = [] as string[], isGuest = false } = {}) {
   const reader = isGuest ? await createTestUser(backend) : member;
   const server = await startFakeSocketServer(backend);
   const { body: readerChat } = await reader.get(`/chats/${chat.id}`);
-  const client = await startMessagingClient(createFakeAdapters(server.url), reader, readerChat);
+  const adapters = createFakeAdapters(server.url);
+  const client = await startMessagingClient(adapters, reader, readerChat);
 
   function replayMessage(sequence: number) {
     server.replayEvent('message.new', { chatId: chat.id, messages: [buildMessage({ sequence })] });
   }
 
-  return { admin, chat, client, messageIds, reader, replayMessage, server };
+  return { adapters, admin, chat, client, messageIds, reader, replayMessage, server };
 }
 
 async function reconnectClient(client: MessagingClient) {
@@ -143,6 +146,19 @@ describe('reconnecting', () => {
     server.history.mode = 'relay';
 
     await waitFor(() => expect(client.getTexts()).toEqual(buildTexts(2)));
+  });
+
+  it('skips the backoff delay when the app returns to the foreground', async () => {
+    const { adapters, admin, chat, client, server } = await openChat();
+    client.socket.io.reconnectionDelay(HOUR_MS).reconnectionDelayMax(HOUR_MS);
+    adapters.lifecycle.setForeground(false);
+    server.dropConnections();
+    await waitFor(() => expect(client.socket.connected).toBe(false));
+    await storeMessages(admin, chat, buildTexts(1));
+
+    adapters.lifecycle.setForeground(true);
+
+    await waitFor(() => expect(client.getTexts()).toEqual(buildTexts(1)));
   });
 
   it('uses the current token for each attempt', async () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../../shared/components/Screen';
 import { TabHeader } from '../../../shared/components/TabHeader';
+import { useRemainingSeconds } from '../../../shared/hooks/useRemainingSeconds';
 import { useCurrentUser } from '../../../shared/session/useSession';
 import { ActiveMatch } from '../components/ActiveMatch';
 import { AdultConfirmation } from '../components/AdultConfirmation';
@@ -10,7 +11,6 @@ import { QueueExpiry } from '../components/QueueExpiry';
 import { SelfieCamera } from '../components/SelfieCamera';
 import { SelfieQueue } from '../components/SelfieQueue';
 import { SelfieReview } from '../components/SelfieReview';
-import { useRemainingSeconds } from '../hooks/useRemainingSeconds';
 import { useSelfieStatus } from '../hooks/useSelfieStatus';
 import { useSelfieStore } from '../store/selfieStore';
 

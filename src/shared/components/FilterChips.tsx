@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { Chip } from '../../../shared/components/Chip';
+import { Chip } from './Chip';
 
 interface FilterChipsProps<Value extends string> {
   options: { value: Value; label: string }[];
@@ -15,9 +15,9 @@ export function FilterChips<Value extends string>({
   value,
   onChange,
 }: FilterChipsProps<Value>): ReactElement {
-  const { t } = useTranslation('chats');
+  const { t } = useTranslation();
   return (
-    <View role="radiogroup" aria-label={t('list.filterLabel')}>
+    <View role="radiogroup" aria-label={t('filterLabel')}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

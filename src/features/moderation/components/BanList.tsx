@@ -1,3 +1,4 @@
+import type { PublicUser } from '@samesky/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,11 +8,17 @@ import { EmptyState } from '../../../shared/components/EmptyState';
 import { ListRow } from '../../../shared/components/ListRow';
 import { PagedList } from '../../../shared/components/PagedList';
 import { useBannedUsers, useLiftBan } from '../hooks/useBans';
+import type { BanScope } from '../services/banService';
 
-export function BanList({ chatId }: { chatId: string }): ReactElement {
-  const { t } = useTranslation('chats');
-  const bannedUsersQuery = useBannedUsers(chatId);
-  const mutation = useLiftBan(chatId);
+interface BanListProps {
+  scope: BanScope;
+  onSelect(user: PublicUser): void;
+}
+
+export function BanList({ scope, onSelect }: BanListProps): ReactElement {
+  const { t } = useTranslation('moderation');
+  const bannedUsersQuery = useBannedUsers(scope);
+  const mutation = useLiftBan(scope);
   return (
     <PagedList
       query={bannedUsersQuery}
@@ -20,6 +27,7 @@ export function BanList({ chatId }: { chatId: string }): ReactElement {
         <ListRow
           leading={<Avatar user={user} size={44} />}
           title={user.username}
+          onPress={() => onSelect(user)}
           trailing={
             <Button
               label={t('bans.lift')}

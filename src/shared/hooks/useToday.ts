@@ -1,7 +1,7 @@
 import { startOfToday } from 'date-fns/startOfToday';
-import { useSyncExternalStore } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 
-import type { Unsubscribe } from '../../../platform/adapters';
+import type { Unsubscribe } from '../../platform/adapters';
 
 /** Polling also notices a change of time zone, and time that passed while the app was suspended. */
 const POLL_INTERVAL_MS = 10_000;
@@ -13,5 +13,6 @@ function subscribeToClock(listener: () => void): Unsubscribe {
 
 /** The start of the local day. Renders again after midnight, when "Today" becomes "Yesterday". */
 export function useToday(): Date {
-  return new Date(useSyncExternalStore(subscribeToClock, () => startOfToday().getTime()));
+  const todayMs = useSyncExternalStore(subscribeToClock, () => startOfToday().getTime());
+  return useMemo(() => new Date(todayMs), [todayMs]);
 }

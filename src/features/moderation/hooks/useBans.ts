@@ -9,31 +9,31 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { cursorPagination, flattenPages } from '../../../shared/api/pagination';
+import { queryKeys } from '../../../shared/api/queryKeys';
 import { showToast } from '../../../shared/components/Toast';
 import { useHttp } from '../../../shared/session/AccountContext';
-import { memberQueryKeys } from '../services/chatCache';
-import { fetchBannedUsers, liftBan } from '../services/memberService';
+import { fetchBannedUsers, liftBan, type BanScope } from '../services/banService';
 
-export function useBannedUsers(chatId: string): UseInfiniteQueryResult<PublicUser[]> {
+export function useBannedUsers(scope: BanScope): UseInfiniteQueryResult<PublicUser[]> {
   const http = useHttp();
   return useInfiniteQuery({
-    queryKey: memberQueryKeys.bans(chatId),
-    queryFn: ({ pageParam }) => fetchBannedUsers(http, chatId, pageParam),
+    queryKey: queryKeys.bans(scope.id),
+    queryFn: ({ pageParam }) => fetchBannedUsers(http, scope, pageParam),
     ...cursorPagination,
     select: flattenPages,
     staleTime: 0,
   });
 }
 
-export function useLiftBan(chatId: string): UseMutationResult<void, Error, PublicUser> {
-  const { t } = useTranslation('chats');
+export function useLiftBan(scope: BanScope): UseMutationResult<void, Error, PublicUser> {
+  const { t } = useTranslation('moderation');
   const http = useHttp();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: user => liftBan(http, chatId, user.id),
+    mutationFn: user => liftBan(http, scope, user.id),
     async onSuccess(_result, { username }) {
       showToast(t('bans.lifted', { username }));
-      await queryClient.invalidateQueries({ queryKey: memberQueryKeys.bans(chatId) });
+      await queryClient.invalidateQueries({ queryKey: queryKeys.bans(scope.id) });
     },
   });
 }
