@@ -14,17 +14,23 @@ CREATE TABLE public_labels (
 CREATE INDEX public_labels_key_index ON public_labels (search_key text_pattern_ops);
 CREATE INDEX public_labels_trigram_index ON public_labels USING gin (search_key gin_trgm_ops);
 
+-- The net change of each item, for the items that have one.
+CREATE FUNCTION list_count_changes(added_items text[], removed_items text[])
+RETURNS TABLE (item text, difference bigint)
+LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
+  SELECT item, sum(difference)
+  FROM (
+    SELECT unnest(added_items), 1 UNION ALL SELECT unnest(removed_items), -1
+  ) AS changes (item, difference)
+  WHERE item IS NOT NULL
+  GROUP BY item HAVING sum(difference) <> 0
+$$;
+
 -- Locks rows in label order, so that two statements cannot deadlock on each other's labels.
 CREATE FUNCTION count_public_labels(added_labels text[], removed_labels text[]) RETURNS void
 LANGUAGE sql AS $$
   INSERT INTO public_labels (label, use_count)
-  SELECT label, sum(difference)
-  FROM (
-    SELECT unnest(added_labels), 1 UNION ALL SELECT unnest(removed_labels), -1
-  ) AS changes (label, difference)
-  WHERE label IS NOT NULL
-  GROUP BY label HAVING sum(difference) <> 0
-  ORDER BY label
+  SELECT item, difference FROM list_count_changes(added_labels, removed_labels) ORDER BY item
   ON CONFLICT (label) DO UPDATE SET use_count = public_labels.use_count + excluded.use_count;
 
   DELETE FROM public_labels WHERE label = ANY(removed_labels) AND use_count <= 0;

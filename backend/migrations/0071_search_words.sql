@@ -24,11 +24,21 @@ RETURN ARRAY(
 );
 
 -- The vocabulary of public names and labels, from which typed words are completed and corrected.
-CREATE TABLE search_words (word text COLLATE "C" PRIMARY KEY);
+CREATE TABLE search_words (word text COLLATE "C" PRIMARY KEY, use_count integer NOT NULL);
 CREATE INDEX search_words_typo_index ON search_words USING gin (list_typo_keys(word))
   WITH (fastupdate = off);
 CREATE INDEX search_words_infix_index ON search_words USING gin (word gin_trgm_ops)
   WITH (fastupdate = off);
+
+-- Locks rows in word order, so that two statements cannot deadlock on each other's words.
+CREATE FUNCTION count_search_words(added_words text[], removed_words text[]) RETURNS void
+LANGUAGE sql AS $$
+  INSERT INTO search_words (word, use_count)
+  SELECT item, difference FROM list_count_changes(added_words, removed_words) ORDER BY item
+  ON CONFLICT (word) DO UPDATE SET use_count = search_words.use_count + excluded.use_count;
+
+  DELETE FROM search_words WHERE word = ANY(removed_words) AND use_count <= 0;
+$$;
 
 -- The 20 most similar words that contain typed_word or are one typo away from it. A word of four
 -- or more characters is alphanumeric, so it holds no LIKE wildcard.

@@ -4,7 +4,8 @@
 -- they cannot return anything private, and sending a message touches none of their indexes.
 CREATE VIEW listing_sources AS
 SELECT id, kind, member_count, messages_24h, lat, lng, labels, fold_text(name) AS folded_name,
-  array_to_tsvector(split_words(name || ' ' || array_to_string(labels, ' '))) AS words
+  -- Each Chinese character is a word. More than 150 could exceed the size of an index row.
+  array_to_tsvector((split_words(name || ' ' || array_to_string(labels, ' ')))[:150]) AS words
 FROM (
   SELECT id, 'chat' AS kind, member_count, messages_24h, lat, lng, topic_labels AS labels, name
   FROM chats WHERE privacy = 'public'
@@ -69,9 +70,10 @@ CREATE INDEX listing_label_sets_position_index ON listing_label_sets (label_set,
 
 CREATE FUNCTION replace_listing() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
+  old_words tsvector;
   listing listings;
 BEGIN
-  DELETE FROM listings WHERE id = OLD.id;
+  DELETE FROM listings WHERE id = OLD.id RETURNING words INTO old_words;
   DELETE FROM listing_label_sets WHERE id = OLD.id;
 
   INSERT INTO listings SELECT * FROM listing_sources WHERE id = NEW.id RETURNING * INTO listing;
@@ -79,9 +81,8 @@ BEGIN
     INSERT INTO listing_label_sets (id, lat, lng, member_count, label_set)
     SELECT listing.id, listing.lat, listing.lng, listing.member_count,
       list_label_sets(listing.labels);
-    -- The words of a tsvector are sorted, so concurrent insertions cannot deadlock.
-    INSERT INTO search_words SELECT unnest(tsvector_to_array(listing.words)) ON CONFLICT DO NOTHING;
   END IF;
+  PERFORM count_search_words(tsvector_to_array(listing.words), tsvector_to_array(old_words));
   RETURN NULL;
 END $$;
 

@@ -68,8 +68,5 @@ export function createMemoryDiscoverRepository(tables: MemoryTables): DiscoverRe
         if (chat) chat.messages24h = messages24h;
       }
     },
-
-    // Substring search keeps no vocabulary.
-    deleteUnusedSearchWords: () => Promise.resolve(),
   };
 }

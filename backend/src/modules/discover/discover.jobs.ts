@@ -16,9 +16,4 @@ async function refreshChatActivity({ clock, repositories }: AppContext): Promise
 
 export const discoverJobs: Job[] = [
   { name: 'refreshChatActivity', intervalSeconds: 5 * 60, run: refreshChatActivity },
-  {
-    name: 'deleteUnusedSearchWords',
-    intervalSeconds: 24 * 60 * 60,
-    run: ({ repositories }) => repositories.discover.deleteUnusedSearchWords(),
-  },
 ];

@@ -54,7 +54,6 @@ export interface DiscoverRepository {
   /** Counts the messages after `windowStart`, for the chats whose stored count differs. */
   listChangedActivity(windowStart: Date): Promise<ChatActivity[]>;
   updateActivity(activities: ChatActivity[]): Promise<void>;
-  deleteUnusedSearchWords(): Promise<void>;
 }
 
 const SIZE_RANKING: Ranking = {
@@ -151,17 +150,6 @@ export function createDiscoverRepository(database: Database): DiscoverRepository
          FROM locked JOIN unnest($1::uuid[], $2::integer[]) AS activity (id, messages_24h) USING (id)
          WHERE chats.id = locked.id`,
         [activities.map(({ chatId }) => chatId), activities.map(({ messages24h }) => messages24h)],
-      );
-    },
-
-    async deleteUnusedSearchWords() {
-      const usedWords = 'SELECT unnest(tsvector_to_array(words)) FROM listings';
-      await database.query(
-        `DELETE FROM search_words WHERE word IN (TABLE search_words EXCEPT ${usedWords})`,
-      );
-      // Restores any word that a new listing started to use during the deletion.
-      await database.query(
-        `INSERT INTO search_words ${usedWords} EXCEPT TABLE search_words ON CONFLICT DO NOTHING`,
       );
     },
   };

@@ -1,4 +1,5 @@
 import type { DiscoverResults } from '@samesky/contract';
+import { chunk, range } from 'es-toolkit';
 
 import { setUpTestBackend, STORES } from '../../../../test/backend/testBackend';
 import { createTestChannel } from '../../../../test/factories/channels';
@@ -76,6 +77,15 @@ describe.each(STORES)('search on %s', store => {
     expect(await searchNames('harbour')).toEqual([]);
   });
 
+  it('finds a chat whose name and labels hold 480 different Chinese characters', async () => {
+    const characters = range(480).map(index => String.fromCodePoint(0x4e00 + index * 43));
+    const [name = '', ...labels] = chunk(characters, 80).map(text => text.join(''));
+
+    await createNamedChat(name, labels);
+
+    expect(await searchNames(name.slice(0, 2))).toEqual([name]);
+  });
+
   it('treats a blank query as none', async () => {
     expect(await searchNames('  ')).toEqual(['1000 other things']);
   });
@@ -111,13 +121,39 @@ describe('typo correction', () => {
     expect(await searchNames('bear')).toEqual(['Bear watch']);
   });
 
-  it('forgets the words of a deleted chat within a day', async () => {
+  async function listSearchWords(): Promise<string[]> {
+    const { rows } = await backend.pool.query('SELECT word FROM search_words ORDER BY word');
+    return rows.map(row => row.word);
+  }
+
+  it('deletes the words that only a deleted chat used', async () => {
     const chat = await createNamedChat('Other secrets');
+
     await user.delete(`/chats/${chat.id}`).expect(204);
 
-    await backend.advanceTime(24 * 3_600_000);
+    expect(await listSearchWords()).toEqual(['other', 'things']);
+  });
 
-    const { rows } = await backend.pool.query('SELECT word FROM search_words ORDER BY word');
-    expect(rows).toEqual([{ word: 'other' }, { word: 'things' }]);
+  it.each([{ privacy: 'private' }, { name: 'Other' }])(
+    'deletes the words that the change %j leaves unused',
+    async changes => {
+      const chat = await createNamedChat('Other secrets');
+
+      await user.patch(`/chats/${chat.id}`, changes).expect(200);
+
+      expect(await listSearchWords()).toEqual(['other', 'things']);
+    },
+  );
+
+  it('keeps the words of chats that exchange their names concurrently', async () => {
+    const firstChat = await createNamedChat('North', ['east']);
+    const secondChat = await createNamedChat('South', ['west']);
+
+    await Promise.all([
+      user.patch(`/chats/${firstChat.id}`, { name: 'South', topicLabels: ['west'] }).expect(200),
+      user.patch(`/chats/${secondChat.id}`, { name: 'North', topicLabels: ['east'] }).expect(200),
+    ]);
+
+    expect(await listSearchWords()).toEqual(['east', 'north', 'other', 'south', 'things', 'west']);
   });
 });
