@@ -35,10 +35,12 @@ export type RateLimitName = keyof typeof RATE_LIMITS;
 export interface RateLimiter {
   /** Counts one action of `key` (a user id or an address). Throws RATE_LIMITED over the limit. */
   enforceLimit(limitName: RateLimitName, key: string): Promise<void>;
+  /** Reverses the count of one action that had no effect. */
+  refundAction(limitName: RateLimitName, key: string): Promise<void>;
 }
 
-/** Rejects with a `RateLimiterRes` when `key` is over its limit. */
-type CountAction = (key: string) => Promise<unknown>;
+/** `consume` adds one, and rejects with a `RateLimiterRes` over the limit. `reward` subtracts one. */
+type UpdateCount = (operation: 'consume' | 'reward', key: string) => Promise<unknown>;
 
 interface CounterOptions {
   keyPrefix: string;
@@ -47,21 +49,21 @@ interface CounterOptions {
 }
 
 /** The local count stops a flood before it reaches Redis, and still limits while Redis is down. */
-function createCounter(options: CounterOptions, redis?: RedisConnection): CountAction {
+function createCounter(options: CounterOptions, redis?: RedisConnection): UpdateCount {
   const localLimiter = new RateLimiterMemory(options);
-  if (!redis) return key => localLimiter.consume(key);
+  if (!redis) return (operation, key) => localLimiter[operation](key);
   const sharedLimiter = new RateLimiterRedis({
     ...options,
     storeClient: redis.client,
     useRedisPackage: true,
   });
 
-  return async key => {
-    await localLimiter.consume(key);
+  return async (operation, key) => {
+    await localLimiter[operation](key);
     if (!redis.isAvailable()) return;
     try {
       // A key can be an email address, so Redis gets its hash.
-      await withTimeout(() => sharedLimiter.consume(hashToken(key)), REDIS_TIMEOUT_MS);
+      await withTimeout(() => sharedLimiter[operation](hashToken(key)), REDIS_TIMEOUT_MS);
     } catch (rejection) {
       if (rejection instanceof RateLimiterRes) throw rejection;
     }
@@ -80,13 +82,17 @@ export function createRateLimiter(multiplier: number, redis?: RedisConnection): 
   return {
     async enforceLimit(limitName, key) {
       try {
-        await counters[limitName](key);
+        await counters[limitName]('consume', key);
       } catch (rejection) {
         if (!(rejection instanceof RateLimiterRes)) throw rejection;
         throw new AppError('RATE_LIMITED', `Rate limit ${limitName} exceeded`, {
           retryAfterMs: rejection.msBeforeNext,
         });
       }
+    },
+
+    async refundAction(limitName, key) {
+      await counters[limitName]('reward', key);
     },
   };
 }

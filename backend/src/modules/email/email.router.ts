@@ -24,8 +24,15 @@ export function createEmailRouter(context: AppContext): Router {
     if (requesterId) await context.rateLimiter.enforceLimit('emailCodesPerUser', requesterId);
     await context.rateLimiter.enforceLimit('emailCodesPerAddress', email);
 
-    if (requesterId) await sendAddEmailCode(context, requesterId, email);
-    else await sendSignInCode(context, email);
+    try {
+      if (requesterId) await sendAddEmailCode(context, requesterId, email);
+      else await sendSignInCode(context, email);
+    } catch (error) {
+      // Retries during an SMTP outage must not lock the user out once it ends.
+      await context.rateLimiter.refundAction('emailCodesPerAddress', email);
+      if (requesterId) await context.rateLimiter.refundAction('emailCodesPerUser', requesterId);
+      throw error;
+    }
     response.status(204).end();
   });
 

@@ -213,6 +213,14 @@ describe.each(STORES)('email sign-in on %s', store => {
     expect((await verifyCode(await requestCode())).status).toBe(200);
   });
 
+  it('does not count failed mails against the limit of the address', async () => {
+    backend.mailer.failure = new Error('Connection refused');
+    for (let index = 0; index < 6; index++) await sendCode().expect(502);
+    backend.mailer.failure = null;
+
+    expect((await sendCode()).status).toBe(204);
+  });
+
   it('refuses a suspended account', async () => {
     await backend.context.repositories.accounts.setSuspendedAt(user.id, new Date());
 
