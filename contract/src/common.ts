@@ -14,9 +14,17 @@ export type Privacy = z.infer<typeof privacySchema>;
 export const idParamsSchema = z.object({ id: idSchema });
 export const memberParamsSchema = z.object({ id: idSchema, userId: idSchema });
 
+/** For `z.preprocess` on a query or form field, so that `?limit=` means the same as no `limit`. */
+export function omitBlankValue(value: unknown): unknown {
+  return typeof value === 'string' && value.trim() === '' ? undefined : value;
+}
+
 export const pageQuerySchema = z.object({
   cursor: z.string().max(400).optional(),
-  limit: z.coerce.number().int().min(1).max(PAGE_MAX_SIZE).default(PAGE_DEFAULT_SIZE),
+  limit: z.preprocess(
+    omitBlankValue,
+    z.coerce.number().int().min(1).max(PAGE_MAX_SIZE).default(PAGE_DEFAULT_SIZE),
+  ),
 });
 export type PageQuery = z.infer<typeof pageQuerySchema>;
 

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { omitBlankValue } from './common';
+
 export interface Coordinates {
   lat: number;
   lng: number;
@@ -16,7 +18,7 @@ export function roundCoordinates({ lat, lng }: Coordinates): Coordinates {
 
 const latitudeSchema = z.number().min(-90).max(90).overwrite(roundDegrees);
 const longitudeSchema = z.number().min(-180).max(180).overwrite(roundDegrees);
-const numericTextSchema = z.string().trim().min(1).transform(Number);
+const numericTextSchema = z.string().transform(Number);
 
 /** Optional `lat` and `lng` of a JSON body; `null` clears a stored location. */
 export const locationFields = {
@@ -26,8 +28,8 @@ export const locationFields = {
 
 /** Optional `lat` and `lng` of a query string or multipart form. */
 export const locationTextFields = {
-  lat: numericTextSchema.pipe(latitudeSchema).optional(),
-  lng: numericTextSchema.pipe(longitudeSchema).optional(),
+  lat: z.preprocess(omitBlankValue, numericTextSchema.pipe(latitudeSchema).optional()),
+  lng: z.preprocess(omitBlankValue, numericTextSchema.pipe(longitudeSchema).optional()),
 };
 
 export interface OptionalCoordinates {

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { idSchema, pageQuerySchema, timestampSchema, type Acknowledge } from './common';
+import {
+  idSchema,
+  omitBlankValue,
+  pageQuerySchema,
+  timestampSchema,
+  type Acknowledge,
+} from './common';
 import type { ErrorBody } from './errors';
 import { imageIdSchema, uploadedImageSchema } from './images';
 import { CAPTION_MAX_LENGTH, MESSAGE_MAX_LENGTH } from './limits';
@@ -42,7 +48,9 @@ export const messageSchema = z.object({
 });
 export type Message = z.infer<typeof messageSchema>;
 
-export const messageQuerySchema = pageQuerySchema.extend({ parentId: idSchema.optional() });
+export const messageQuerySchema = pageQuerySchema.extend({
+  parentId: z.preprocess(omitBlankValue, idSchema.optional()),
+});
 
 export const sendMessagePayloadSchema = z
   .object({

@@ -34,6 +34,14 @@ it('counts an emoji as one character of a name', () => {
   expect(nameSchema.safeParse('🌅'.repeat(80)).success).toBe(true);
 });
 
+it('rejects a name without a visible character', () => {
+  expect(nameSchema.safeParse('\u200B \u200E\u3164').success).toBe(false);
+});
+
+it('keeps the joiners inside an emoji', () => {
+  expect(nameSchema.parse('👩\u200D🚀')).toBe('👩\u200D🚀');
+});
+
 it('converts Windows line breaks', () => {
   expect(multilineTextSchema.parse('one\r\n\r\ntwo\r\n')).toBe('one\n\ntwo');
 });
