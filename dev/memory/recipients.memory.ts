@@ -1,6 +1,6 @@
 import type { MessageRecord } from '../../backend/src/modules/messages/messages.repository';
 import type { RecipientRepository } from '../../backend/src/modules/notifications/recipients.repository';
-import { hasBlocked } from './blocks.memory';
+import { isEitherBlocked } from './blocks.memory';
 import type { MemoryTables } from './memoryTables';
 
 function listUnmutedFollowerIds(tables: MemoryTables, channelId: string): string[] {
@@ -22,11 +22,12 @@ function findRecipientId(
   tables: MemoryTables,
   { chatId, parentId, senderId }: MessageRecord,
 ): string | undefined {
+  if (!senderId) return undefined;
   const isDm = tables.chats.some(chat => chat.id === chatId && chat.kind === 'dm');
   const root = tables.messages.find(({ id }) => id === parentId);
-  return listUnmutedUserIds(tables, chatId).find(
-    userId => userId !== senderId && (isDm || userId === root?.senderId),
-  );
+  return listUnmutedUserIds(tables, chatId)
+    .filter(userId => !isEitherBlocked(tables, userId, senderId))
+    .find(userId => userId !== senderId && (isDm || userId === root?.senderId));
 }
 
 export function createMemoryRecipientRepository(tables: MemoryTables): RecipientRepository {
@@ -48,7 +49,7 @@ export function createMemoryRecipientRepository(tables: MemoryTables): Recipient
       if (!post || !channel) return null;
       const lastUserId = lastUserIdsByPost.get(post.id) ?? '';
       const followerIds = listUnmutedFollowerIds(tables, channel.id)
-        .filter(userId => userId > lastUserId && !hasBlocked(tables, userId, channel.ownerId))
+        .filter(userId => userId > lastUserId && !isEitherBlocked(tables, userId, channel.ownerId))
         .sort()
         .slice(0, batchSize);
       return {

@@ -40,8 +40,7 @@ export async function notifyOfMessages(
   await Promise.all(
     messages.map(async message => {
       const recipientId = recipientIds.get(message.id);
-      if (!recipientId || message.sender.blockerIds.includes(recipientId)) return;
-      await pushGateway.send(recipientId, createPayload(message));
+      if (recipientId) await pushGateway.send(recipientId, createPayload(message));
     }),
   );
 }

@@ -1,9 +1,9 @@
-import { NOTIFICATION_PREVIEW_LENGTH, type Notification } from '@samesky/contract';
+import { NOTIFICATION_PREVIEW_LENGTH, truncateText, type Notification } from '@samesky/contract';
 
 import type { NewNotification } from './notifications.repository';
 
 export function toPreview(text: string | null): string | null {
-  return text && Array.from(text).slice(0, NOTIFICATION_PREVIEW_LENGTH).join('');
+  return text && truncateText(text, NOTIFICATION_PREVIEW_LENGTH);
 }
 
 export function toNotification({

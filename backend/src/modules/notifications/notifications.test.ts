@@ -130,6 +130,50 @@ describe.each(STORES)('notifications on %s', store => {
     ]);
   });
 
+  it('withdraws the notification of a reply once its private chat is unreadable', async () => {
+    const { admin, member, adminSocket, memberSocket, chatId } = await createTestConversation(
+      backend,
+      { privacy: 'private' },
+    );
+    await registerDevice(member);
+    const parentId = await sendTestMessage(memberSocket, { chatId });
+    await sendTestMessage(adminSocket, { chatId, parentId });
+    await memberSocket.waitForEvent('notification.new');
+
+    await admin.delete(`/chats/${chatId}/members/${member.id}`).expect(204);
+
+    expect(await takeNotifications(member)).toEqual([]);
+  });
+
+  describe.each(['author', 'recipient'])('after a block by the %s', blockerRole => {
+    function createBlock(author: TestUser, recipient: TestUser) {
+      return blockerRole === 'author'
+        ? author.put(`/blocks/${recipient.id}`)
+        : recipient.put(`/blocks/${author.id}`);
+    }
+
+    it('sends nothing for a reply', async () => {
+      const { admin, member, adminSocket, memberSocket, chatId } =
+        await createTestConversation(backend);
+      const parentId = await sendTestMessage(memberSocket, { chatId });
+      await createBlock(admin, member).expect(204);
+
+      await sendTestMessage(adminSocket, { chatId, parentId });
+
+      await backend.context.tasks.waitUntilIdle();
+      expect(backend.pushGateway.sentPushes).toEqual([]);
+    });
+
+    it('sends nothing for a post', async () => {
+      const { owner, follower, channel } = await createFollowedChannel();
+      await createBlock(owner, follower).expect(204);
+
+      await createTestPost(owner, channel);
+
+      expect(await takeNotifications(follower)).toEqual([]);
+    });
+  });
+
   it('notifies a follower of a new post', async () => {
     const { owner, follower, channel } = await createFollowedChannel();
 

@@ -14,7 +14,7 @@ export interface FanoutBatch {
   followerIds: string[];
 }
 
-/** Finds who is to be notified. Users who muted the chat or channel are left out. */
+/** Finds who is to be notified. A mute, or a block to or from the author, leaves a user out. */
 export interface RecipientRepository {
   /** A message has at most one: the DM's other member, or the author of the thread's root. */
   listMessageRecipients(messageIds: string[]): Promise<MessageRecipient[]>;
@@ -49,7 +49,10 @@ export function createRecipientRepository(database: Database): RecipientReposito
          LEFT JOIN channels ON channels.id = posts.channel_id
          LEFT JOIN follows ON (follows.channel_id, follows.user_id) = (channels.id, recipient_id)
          WHERE recipient_id <> sender_id
-           AND (NOT memberships.is_muted OR NOT follows.is_muted OR owner_id = recipient_id)`,
+           AND (NOT memberships.is_muted OR NOT follows.is_muted OR owner_id = recipient_id)
+           AND NOT EXISTS (
+             SELECT FROM blocks WHERE (blocker_id, blocked_id) IN (
+               (recipient_id, sender_id), (sender_id, recipient_id)))`,
         [messageIds],
       );
       return rows;
@@ -70,7 +73,9 @@ export function createRecipientRepository(database: Database): RecipientReposito
              SELECT user_id FROM follows
              WHERE channel_id = channels.id AND user_id > fanout.last_user_id AND NOT is_muted
                AND NOT EXISTS (
-                 SELECT FROM blocks WHERE blocker_id = user_id AND blocked_id = channels.owner_id)
+                 SELECT FROM blocks WHERE (blocker_id, blocked_id) = (user_id, channels.owner_id))
+               AND NOT EXISTS (
+                 SELECT FROM blocks WHERE (blocker_id, blocked_id) = (channels.owner_id, user_id))
              ORDER BY user_id
              LIMIT $1
            ) AS "followerIds"
