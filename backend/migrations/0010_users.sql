@@ -21,7 +21,7 @@ CREATE TABLE sessions (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   token_hash text NOT NULL UNIQUE,
   device_name text,
-  created_at timestamptz NOT NULL
+  created_at timestamptz(3) NOT NULL
 );
 CREATE INDEX sessions_user_index ON sessions (user_id);
 

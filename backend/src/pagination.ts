@@ -1,7 +1,10 @@
-import type { Page } from '@samesky/contract';
-import type { ZodType } from 'zod';
+import { timestampSchema, type Page } from '@samesky/contract';
+import { z, type ZodType } from 'zod';
 
 import { AppError } from './appError';
+
+/** A time in a position. It has milliseconds, so its column must be a `timestamptz(3)`. */
+export const cursorTimeSchema = timestampSchema.pipe(z.coerce.date());
 
 /** Returns the position that `cursor` encodes, or null for the first page. */
 export function decodeCursor<Position>(

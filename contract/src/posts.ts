@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { idSchema, timestampSchema, type Acknowledge } from './common';
 import { imageIdSchema, uploadedImageSchema } from './images';
 import { POST_MAX_LENGTH } from './limits';
-import { multilineTextSchema, storableTextSchema } from './text';
+import { multilineTextSchema, storableTextSchema, truncateText } from './text';
 import { publicUserSchema } from './users';
 
 export const RECENT_COMMENTER_COUNT = 3;
@@ -47,7 +47,7 @@ export type Post = z.infer<typeof postSchema>;
 
 /** The start of a post's text on one line, as the channel list holds it. */
 export function getPostPreview(text: string): string {
-  return Array.from(text.replace(/\s+/g, ' ')).slice(0, POST_PREVIEW_LENGTH).join('');
+  return truncateText(text.replace(/\s+/g, ' '), POST_PREVIEW_LENGTH);
 }
 
 const postTextSchema = multilineTextSchema.max(POST_MAX_LENGTH);

@@ -6,9 +6,8 @@ import type { MemoryTables } from './memoryTables';
 /** The foreign keys to `users` that cascade. */
 function deleteDependentRows(tables: MemoryTables, userId: string): void {
   const tablesWithUserId: { userId: string }[][] = [
+    tables.bans,
     tables.captures,
-    tables.channelBans,
-    tables.chatBans,
     tables.discussionReads,
     tables.notifications,
     tables.selfieEntries,

@@ -1,4 +1,4 @@
-import { isUndefined, omitBy } from 'es-toolkit';
+import { isUndefined, omitBy, sortBy } from 'es-toolkit';
 
 import type {
   AccountRepository,
@@ -8,6 +8,13 @@ import { copyRow, markImageAttached, type MemoryTables } from './memoryTables';
 
 export function findUsername(tables: MemoryTables, userId: string | null): string | null {
   return tables.users.find(({ id }) => id === userId)?.username ?? null;
+}
+
+/** Ordered by username. */
+export function listUsersAfter(tables: MemoryTables, afterUsername: string | null): UserRecord[] {
+  return sortBy(tables.users, ['username'])
+    .filter(user => afterUsername === null || user.username > afterUsername)
+    .map(user => ({ ...user }));
 }
 
 export function createMemoryAccountRepository(tables: MemoryTables): AccountRepository {

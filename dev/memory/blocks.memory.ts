@@ -1,6 +1,7 @@
-import { remove, sortBy } from 'es-toolkit';
+import { remove } from 'es-toolkit';
 
 import type { BlockRepository } from '../../backend/src/modules/blocks/blocks.repository';
+import { listUsersAfter } from './accounts.memory';
 import type { MemoryTables } from './memoryTables';
 
 export function hasBlocked(
@@ -26,11 +27,12 @@ export function createMemoryBlockRepository(tables: MemoryTables): BlockReposito
     },
 
     listBlockedUsers: async (blockerId, afterUsername, limit) =>
-      sortBy(tables.users, ['username'])
+      listUsersAfter(tables, afterUsername)
         .filter(user => hasBlocked(tables, blockerId, user.id))
-        .filter(user => afterUsername === null || user.username > afterUsername)
-        .slice(0, limit)
-        .map(user => ({ ...user })),
+        .slice(0, limit),
+
+    listBlockerIds: async blockedIds =>
+      tables.blocks.filter(row => blockedIds.includes(row.blockedId)).map(row => row.blockerId),
 
     hasBlocked: async (blockerId, blockedId) => hasBlocked(tables, blockerId, blockedId),
 

@@ -6,7 +6,8 @@ import type {
   ChannelRepository,
   ChannelView,
 } from '../../backend/src/modules/channels/channels.repository';
-import { findFollow, isBannedFromChannel } from './follows.memory';
+import { isBanned } from './bans.memory';
+import { findFollow } from './follows.memory';
 import { markImageAttached, type MemoryTables } from './memoryTables';
 
 function findChannelView(
@@ -26,7 +27,7 @@ function findChannelView(
       tables.posts.find(post => post.channelId === channelId && post.isPinned)?.id ?? null,
     role: owner.id === userId ? 'owner' : readerRole,
     isMuted: follow?.isMuted ?? false,
-    isBanned: isBannedFromChannel(tables, channelId, userId),
+    isBanned: isBanned(tables, channelId, userId),
   };
 }
 
@@ -88,7 +89,7 @@ export function createMemoryChannelRepository(tables: MemoryTables): ChannelRepo
     async deleteChannel(channelId) {
       tables.channels = tables.channels.filter(channel => channel.id !== channelId);
       tables.follows = tables.follows.filter(follow => follow.channelId !== channelId);
-      tables.channelBans = tables.channelBans.filter(ban => ban.channelId !== channelId);
+      tables.bans = tables.bans.filter(ban => ban.targetId !== channelId);
     },
   };
 }

@@ -5,7 +5,9 @@ import type {
   ChatAccessRepository,
   ChatUserPair,
 } from '../../backend/src/modules/chats/chatAccess.repository';
+import { isBanned } from './bans.memory';
 import { isEitherBlocked } from './blocks.memory';
+import { findFollow } from './follows.memory';
 import { findMembership } from './memberships.memory';
 import type { MemoryTables } from './memoryTables';
 
@@ -15,10 +17,7 @@ function getDiscussionRole(
   userId: string,
 ): Role | null {
   if (channel.ownerId === userId) return 'admin';
-  const isFollower = tables.follows.some(
-    row => row.channelId === channel.id && row.userId === userId,
-  );
-  return isFollower ? 'publisher' : null;
+  return findFollow(tables, channel.id, userId) ? 'publisher' : null;
 }
 
 function findAccess(tables: MemoryTables, { chatId, userId }: ChatUserPair): ChatAccess | null {
@@ -38,9 +37,7 @@ function findAccess(tables: MemoryTables, { chatId, userId }: ChatUserPair): Cha
       ...identity,
       role: getDiscussionRole(tables, channel, userId),
       isPublic: channel.privacy === 'public',
-      isBanned: tables.channelBans.some(
-        ban => ban.channelId === channel.id && ban.userId === userId,
-      ),
+      isBanned: isBanned(tables, channel.id, userId),
       post: { id: post.id, channelId: channel.id, authorId: channel.ownerId },
     };
   }
@@ -48,7 +45,7 @@ function findAccess(tables: MemoryTables, { chatId, userId }: ChatUserPair): Cha
     ...identity,
     role: findMembership(tables, chatId, userId)?.role ?? null,
     isPublic: chat.privacy === 'public',
-    isBanned: tables.chatBans.some(ban => ban.chatId === chatId && ban.userId === userId),
+    isBanned: isBanned(tables, chatId, userId),
     post: null,
   };
 }

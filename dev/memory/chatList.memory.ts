@@ -1,4 +1,4 @@
-import { CHAT_PREVIEW_MAX_LENGTH, CHAT_UNREAD_MAX_COUNT } from '@samesky/contract';
+import { CHAT_PREVIEW_MAX_LENGTH, CHAT_UNREAD_MAX_COUNT, truncateText } from '@samesky/contract';
 import { maxBy, orderBy } from 'es-toolkit';
 
 import type {
@@ -25,7 +25,7 @@ function createPreview(
     id: message.id,
     sequence: message.sequence,
     sender: { ...sender },
-    text: message.text && Array.from(message.text).slice(0, CHAT_PREVIEW_MAX_LENGTH).join(''),
+    text: message.text && truncateText(message.text, CHAT_PREVIEW_MAX_LENGTH),
     hasImage: message.imageId !== null,
     createdAt: message.createdAt.toISOString(),
   };

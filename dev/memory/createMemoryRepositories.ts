@@ -3,6 +3,7 @@ import { Mutex } from 'es-toolkit';
 import type { Repositories } from '../../backend/src/database/repositories';
 import { createMemoryAccountDeletionRepository } from './accountDeletion.memory';
 import { createMemoryAccountRepository } from './accounts.memory';
+import { createMemoryBanRepository } from './bans.memory';
 import { createMemoryBlockRepository } from './blocks.memory';
 import { createMemoryCaptureRepository } from './captures.memory';
 import { createMemoryChannelRepository } from './channels.memory';
@@ -40,8 +41,10 @@ export function createMemoryRepositories(): Repositories {
     accounts: createMemoryAccountRepository(tables),
     blocks: createMemoryBlockRepository(tables),
     captures: createMemoryCaptureRepository(tables),
+    channelBans: createMemoryBanRepository(tables),
     channels: createMemoryChannelRepository(tables),
     chatAccess: createMemoryChatAccessRepository(tables),
+    chatBans: createMemoryBanRepository(tables),
     chatList: createMemoryChatListRepository(tables),
     chats: createMemoryChatRepository(tables),
     discover: createMemoryDiscoverRepository(tables),

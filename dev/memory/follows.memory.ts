@@ -14,14 +14,6 @@ export function findFollow(
   return tables.follows.find(row => row.channelId === channelId && row.userId === userId);
 }
 
-export function isBannedFromChannel(
-  tables: MemoryTables,
-  channelId: string,
-  userId: string,
-): boolean {
-  return tables.channelBans.some(ban => ban.channelId === channelId && ban.userId === userId);
-}
-
 export function createMemoryFollowRepository(tables: MemoryTables): FollowRepository {
   return {
     async insertFollow(follow) {
@@ -65,23 +57,5 @@ export function createMemoryFollowRepository(tables: MemoryTables): FollowReposi
         .filter(follower => !before || getSortKey(follower) < getSortKey(before))
         .slice(0, limit);
     },
-
-    async insertBan(channelId, userId) {
-      if (!isBannedFromChannel(tables, channelId, userId))
-        tables.channelBans.push({ channelId, userId });
-    },
-
-    async deleteBan(channelId, userId) {
-      tables.channelBans = tables.channelBans.filter(
-        ban => ban.channelId !== channelId || ban.userId !== userId,
-      );
-    },
-
-    listBannedUsers: async (channelId, afterUsername, limit) =>
-      orderBy(tables.users, ['username'], ['asc'])
-        .filter(user => isBannedFromChannel(tables, channelId, user.id))
-        .filter(user => user.username > (afterUsername ?? ''))
-        .slice(0, limit)
-        .map(user => ({ ...user })),
   };
 }

@@ -1,6 +1,7 @@
 import { getCoordinates, type OptionalCoordinates } from '@samesky/contract';
 
 import type { ListingRecord, Viewer } from '../../backend/src/modules/discover/listings.sql';
+import { isBanned } from './bans.memory';
 import { findMembership } from './memberships.memory';
 import type { MemoryTables } from './memoryTables';
 
@@ -20,9 +21,8 @@ function getDistanceKm(viewer: Viewer, target: OptionalCoordinates): number | nu
 }
 
 function listChatListings(tables: MemoryTables, viewer: Viewer): ListingRecord[] {
-  const bans = tables.chatBans.filter(ban => ban.userId === viewer.userId);
   return tables.chats
-    .filter(chat => chat.privacy === 'public' && !bans.some(ban => ban.chatId === chat.id))
+    .filter(chat => chat.privacy === 'public' && !isBanned(tables, chat.id, viewer.userId))
     .map(chat => ({
       ...chat,
       kind: 'chat',
@@ -36,10 +36,9 @@ function listChatListings(tables: MemoryTables, viewer: Viewer): ListingRecord[]
 }
 
 function listChannelListings(tables: MemoryTables, viewer: Viewer): ListingRecord[] {
-  const bans = tables.channelBans.filter(ban => ban.userId === viewer.userId);
   const follows = tables.follows.filter(follow => follow.userId === viewer.userId);
   return tables.channels
-    .filter(({ id, privacy }) => privacy === 'public' && !bans.some(ban => ban.channelId === id))
+    .filter(({ id, privacy }) => privacy === 'public' && !isBanned(tables, id, viewer.userId))
     .map(channel => ({
       ...channel,
       kind: 'channel',

@@ -86,22 +86,5 @@ export function createMemoryMembershipRepository(tables: MemoryTables): Membersh
       const membership = findMembership(tables, chatId, userId);
       if (membership) membership.isMuted = isMuted;
     },
-
-    async insertBan(chatId, userId) {
-      tables.chatBans.push({ chatId, userId });
-    },
-
-    async deleteBan(chatId, userId) {
-      remove(tables.chatBans, ban => ban.chatId === chatId && ban.userId === userId);
-    },
-
-    listBannedUsers: async (chatId, afterUsername, limit) =>
-      sortBy(tables.users, ['username'])
-        .filter(user =>
-          tables.chatBans.some(ban => ban.chatId === chatId && ban.userId === user.id),
-        )
-        .filter(user => afterUsername === null || user.username > afterUsername)
-        .slice(0, limit)
-        .map(user => ({ ...user })),
   };
 }

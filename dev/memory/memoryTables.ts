@@ -21,11 +21,11 @@ import type { SessionRecord } from '../../backend/src/modules/sessions/sessions.
 
 /** The tables that more than one repository reads. Repositories return copies of these rows. */
 export interface MemoryTables {
+  /** `targetId` is the id of a chat or a channel. */
+  bans: { targetId: string; userId: string }[];
   blocks: BlockRecord[];
   captures: CaptureRecord[];
-  channelBans: { channelId: string; userId: string }[];
   channels: ChannelRecord[];
-  chatBans: { chatId: string; userId: string }[];
   chats: ChatRecord[];
   discussionReads: { chatId: string; userId: string; lastReadSequence: number }[];
   dmRequests: DmRequestRecord[];
@@ -45,11 +45,10 @@ export interface MemoryTables {
 
 export function createMemoryTables(): MemoryTables {
   return {
+    bans: [],
     blocks: [],
     captures: [],
-    channelBans: [],
     channels: [],
-    chatBans: [],
     chats: [],
     discussionReads: [],
     dmRequests: [],

@@ -6,6 +6,7 @@ import type {
   PostRepository,
   PostView,
 } from '../../backend/src/modules/posts/posts.repository';
+import { hasBlocked } from './blocks.memory';
 import { copyRow, markImageAttached, type MemoryTables } from './memoryTables';
 
 function createPostView(tables: MemoryTables, post: PostRecord, userId: string | null): PostView {
@@ -15,9 +16,7 @@ function createPostView(tables: MemoryTables, post: PostRecord, userId: string |
     message =>
       message.chatId === chatId &&
       message.deletedAt === null &&
-      !tables.blocks.some(
-        block => block.blockerId === userId && block.blockedId === message.senderId,
-      ),
+      !(userId && hasBlocked(tables, userId, message.senderId)),
   );
   const read = tables.discussionReads.find(row => row.chatId === chatId && row.userId === userId);
   const unreadComments = comments.filter(
@@ -81,11 +80,6 @@ export function createMemoryPostRepository(tables: MemoryTables): PostRepository
 
     listDiscussionChatIds: async channelId =>
       listRows(channelId).map(post => post.discussionChatId),
-
-    listBlockerIds: async commenterIds =>
-      tables.blocks
-        .filter(block => commenterIds.includes(block.blockedId))
-        .map(block => block.blockerId),
 
     async updatePost(changes) {
       const post = findRow(changes.id);

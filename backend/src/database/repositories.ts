@@ -9,6 +9,7 @@ import {
   createAccountRepository,
   type AccountRepository,
 } from '../modules/accounts/accounts.repository';
+import { createBanRepository, type BanRepository } from '../modules/bans/bans.repository';
 import { createBlockRepository, type BlockRepository } from '../modules/blocks/blocks.repository';
 import {
   createCaptureRepository,
@@ -101,8 +102,10 @@ export interface Repositories {
   accounts: AccountRepository;
   blocks: BlockRepository;
   captures: CaptureRepository;
+  channelBans: BanRepository;
   channels: ChannelRepository;
   chatAccess: ChatAccessRepository;
+  chatBans: BanRepository;
   chatList: ChatListRepository;
   chats: ChatRepository;
   discover: DiscoverRepository;
@@ -144,8 +147,10 @@ function createRepositories(
     accounts: createAccountRepository(database),
     blocks: createBlockRepository(database),
     captures: createCaptureRepository(database),
+    channelBans: createBanRepository(database, 'channel_bans'),
     channels: createChannelRepository(database),
     chatAccess: createChatAccessRepository(database),
+    chatBans: createBanRepository(database, 'chat_bans'),
     chatList: createChatListRepository(database),
     chats: createChatRepository(database),
     discover: createDiscoverRepository(database),

@@ -3,6 +3,7 @@ import express, { Router } from 'express';
 import { AppError } from '../appError';
 import type { AppContext } from '../context';
 import { createAccountRouter, createSignUpRouter } from '../modules/accounts/accounts.router';
+import { createBanRouter } from '../modules/bans/bans.router';
 import { createBlockRouter } from '../modules/blocks/blocks.router';
 import { createCaptureRouter } from '../modules/captures/captures.router';
 import { createChannelRouter } from '../modules/channels/channels.router';
@@ -45,6 +46,7 @@ export function createApiRouter(context: AppContext): Router {
 
   router.use(requireSession);
   router.use(createAccountRouter(context));
+  router.use(createBanRouter(context));
   router.use(createBlockRouter(context));
   router.use(createCaptureRouter(context));
   router.use(createChannelRouter(context));

@@ -35,8 +35,11 @@ export interface AccountRepository {
   setSuspendedAt(userId: string, suspendedAt: Date | null): Promise<void>;
 }
 
+export const PUBLIC_USER_COLUMNS = `
+  users.id, users.username, users.avatar_image_id AS "avatarImageId"`;
+
 export const USER_COLUMNS = `
-  users.id, users.username, users.email, users.avatar_image_id AS "avatarImageId",
+  ${PUBLIC_USER_COLUMNS}, users.email,
   users.profile_shared AS "profileShared", users.adult_confirmed AS "adultConfirmed",
   users.suspended_at AS "suspendedAt", users.created_at AS "createdAt"`;
 

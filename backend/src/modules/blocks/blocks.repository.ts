@@ -1,5 +1,5 @@
 import type { Database } from '../../database/pool';
-import type { PublicUserRecord } from '../accounts/accounts.repository';
+import { PUBLIC_USER_COLUMNS, type PublicUserRecord } from '../accounts/accounts.repository';
 
 export interface BlockRecord {
   blockerId: string;
@@ -17,6 +17,8 @@ export interface BlockRepository {
     afterUsername: string | null,
     limit: number,
   ): Promise<PublicUserRecord[]>;
+  /** The users who have blocked any of `blockedIds`. */
+  listBlockerIds(blockedIds: string[]): Promise<string[]>;
   hasBlocked(blockerId: string, blockedId: string): Promise<boolean>;
   isEitherBlocked(firstUserId: string, secondUserId: string): Promise<boolean>;
 }
@@ -40,7 +42,7 @@ export function createBlockRepository(database: Database): BlockRepository {
 
     async listBlockedUsers(blockerId, afterUsername, limit) {
       const { rows } = await database.query<PublicUserRecord>(
-        `SELECT users.id, users.username, users.avatar_image_id AS "avatarImageId"
+        `SELECT ${PUBLIC_USER_COLUMNS}
          FROM blocks JOIN users ON users.id = blocks.blocked_id
          WHERE blocks.blocker_id = $1 AND ($2::text IS NULL OR users.username > $2)
          ORDER BY users.username
@@ -48,6 +50,14 @@ export function createBlockRepository(database: Database): BlockRepository {
         [blockerId, afterUsername, limit],
       );
       return rows;
+    },
+
+    async listBlockerIds(blockedIds) {
+      const { rows } = await database.query<{ blockerId: string }>(
+        'SELECT blocker_id AS "blockerId" FROM blocks WHERE blocked_id = ANY($1)',
+        [blockedIds],
+      );
+      return rows.map(row => row.blockerId);
     },
 
     async hasBlocked(blockerId, blockedId) {

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import {
   idSchema,
-  timestampSchema,
   type Channel,
   type ChannelListItem,
   type CreateChannelRequest,
@@ -14,7 +13,7 @@ import {
 import { z } from 'zod';
 
 import type { AppContext } from '../../context';
-import { createPage, decodeCursor } from '../../pagination';
+import { createPage, cursorTimeSchema, decodeCursor } from '../../pagination';
 import { getChannelViewerRoom, getUserRoom } from '../../realtime/rooms';
 import { createInviteToken } from '../../tokens';
 import { announceFollow } from '../follows/follows.events';
@@ -27,7 +26,7 @@ import type { ChannelSettings } from './channels.repository';
 import { toChannel, toChannelListItem } from './channels.responses';
 
 const channelPositionSchema = z.object({
-  lastActivityAt: timestampSchema.pipe(z.coerce.date()),
+  lastActivityAt: cursorTimeSchema,
   id: idSchema,
 });
 

@@ -21,6 +21,16 @@ export function assertReadable(
     : new AppError('CHAT_NOT_FOUND', `Chat ${chatId} does not exist`);
 }
 
+/** Returns null unless the chat exists and the user may read it. */
+export async function findChatAccess(
+  repositories: Repositories,
+  userId: string,
+  chatId: string,
+): Promise<ChatAccess | null> {
+  const accessList = await repositories.chatAccess.listAccess([{ chatId, userId }]);
+  return accessList.find(canReadChat) ?? null;
+}
+
 /** Throws unless the user may read the chat. Pass the result to `getChatPermissions`. */
 export async function requireChatAccess(
   repositories: Repositories,

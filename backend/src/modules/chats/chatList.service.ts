@@ -1,18 +1,12 @@
-import {
-  idSchema,
-  timestampSchema,
-  type ChatListItem,
-  type Page,
-  type PageQuery,
-} from '@samesky/contract';
+import { idSchema, type ChatListItem, type Page, type PageQuery } from '@samesky/contract';
 import { z } from 'zod';
 
 import type { AppContext } from '../../context';
-import { createPage, decodeCursor } from '../../pagination';
+import { createPage, cursorTimeSchema, decodeCursor } from '../../pagination';
 import { toChatListItem } from './chats.responses';
 
 const positionSchema = z.object({
-  lastActivityAt: timestampSchema.pipe(z.coerce.date()),
+  lastActivityAt: cursorTimeSchema,
   id: idSchema,
 });
 

@@ -4,7 +4,6 @@ import {
   DM_REQUEST_COOLDOWN_DAYS,
   idSchema,
   linkPaths,
-  timestampSchema,
   type DmRequest,
   type Page,
   type PageQuery,
@@ -15,7 +14,7 @@ import { z } from 'zod';
 import { AppError } from '../../appError';
 import type { AppContext } from '../../context';
 import type { Repositories } from '../../database/repositories';
-import { createPage, decodeCursor } from '../../pagination';
+import { createPage, cursorTimeSchema, decodeCursor } from '../../pagination';
 import { getUserRoom } from '../../realtime/rooms';
 import type { PublicUserRecord } from '../accounts/accounts.repository';
 import { announceJoin } from '../chats/chats.events';
@@ -25,7 +24,7 @@ import { toDmRequest } from './dmRequests.responses';
 
 const COOLDOWN_MS = DM_REQUEST_COOLDOWN_DAYS * millisecondsInDay;
 
-const positionSchema = z.object({ createdAt: timestampSchema.pipe(z.coerce.date()), id: idSchema });
+const positionSchema = z.object({ createdAt: cursorTimeSchema, id: idSchema });
 
 type Resolution = 'accepted' | 'declined';
 

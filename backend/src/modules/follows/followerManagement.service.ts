@@ -1,24 +1,15 @@
-import {
-  idSchema,
-  timestampSchema,
-  usernameSchema,
-  type Follower,
-  type Page,
-  type PageQuery,
-  type PublicUser,
-} from '@samesky/contract';
+import { idSchema, type Follower, type Page, type PageQuery } from '@samesky/contract';
 import { z } from 'zod';
 
 import { AppError } from '../../appError';
 import type { AppContext } from '../../context';
-import { createPage, decodeCursor } from '../../pagination';
-import { toPublicUser } from '../accounts/accounts.responses';
+import { createPage, cursorTimeSchema, decodeCursor } from '../../pagination';
 import { lockOwnedChannel, requireOwnedChannel } from '../channels/channelAccess.service';
 import { announceUnfollow } from './follows.events';
 import { toFollower } from './follows.responses';
 
 const followerPositionSchema = z.object({
-  createdAt: timestampSchema.pipe(z.coerce.date()),
+  createdAt: cursorTimeSchema,
   userId: idSchema,
 });
 
@@ -59,32 +50,10 @@ export async function removeFollower(
     }
     const wasFollower = await transaction.follows.deleteFollow(channelId, userId);
     if (shouldBan) {
-      await transaction.follows.insertBan(channelId, userId);
+      await transaction.channelBans.insertBan(channelId, userId);
     } else if (!wasFollower) {
       throw new AppError('MEMBER_NOT_FOUND', `User ${userId} does not follow channel ${channelId}`);
     }
   });
   await announceUnfollow(context, userId, channelId, 'removed');
-}
-
-export async function listBannedUsers(
-  { repositories }: AppContext,
-  ownerId: string,
-  channelId: string,
-  { cursor, limit }: PageQuery,
-): Promise<Page<PublicUser>> {
-  await requireOwnedChannel(repositories, ownerId, channelId);
-  const afterUsername = decodeCursor(cursor, usernameSchema);
-  const users = await repositories.follows.listBannedUsers(channelId, afterUsername, limit + 1);
-  return createPage(users.map(toPublicUser), limit, user => user.username);
-}
-
-export async function liftBan(
-  { repositories }: AppContext,
-  ownerId: string,
-  channelId: string,
-  userId: string,
-): Promise<void> {
-  await requireOwnedChannel(repositories, ownerId, channelId);
-  await repositories.follows.deleteBan(channelId, userId);
 }

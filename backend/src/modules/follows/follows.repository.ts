@@ -30,15 +30,6 @@ export interface FollowRepository {
     before: { createdAt: Date; userId: string } | null,
     limit: number,
   ): Promise<FollowerView[]>;
-  /** Ignores an existing ban. */
-  insertBan(channelId: string, userId: string): Promise<void>;
-  deleteBan(channelId: string, userId: string): Promise<void>;
-  /** Ordered by username. */
-  listBannedUsers(
-    channelId: string,
-    afterUsername: string | null,
-    limit: number,
-  ): Promise<PublicUserRecord[]>;
 }
 
 export function createFollowRepository(database: Database): FollowRepository {
@@ -98,32 +89,6 @@ export function createFollowRepository(database: Database): FollowRepository {
         [channelId, before?.createdAt, before?.userId, limit],
       );
       return rows;
-    },
-
-    async insertBan(channelId, userId) {
-      await database.query(
-        'INSERT INTO channel_bans (channel_id, user_id) VALUES ($1, $2) ON CONFLICT DO NOTHING',
-        [channelId, userId],
-      );
-    },
-
-    async deleteBan(channelId, userId) {
-      await database.query('DELETE FROM channel_bans WHERE (channel_id, user_id) = ($1, $2)', [
-        channelId,
-        userId,
-      ]);
-    },
-
-    async listBannedUsers(channelId, afterUsername, limit) {
-      const { rows } = await database.query<{ user: PublicUserRecord }>(
-        `SELECT ${PUBLIC_USER_JSON} AS "user"
-         FROM channel_bans JOIN users ON users.id = channel_bans.user_id
-         WHERE channel_bans.channel_id = $1 AND ($2::text IS NULL OR users.username > $2)
-         ORDER BY users.username
-         LIMIT $3`,
-        [channelId, afterUsername, limit],
-      );
-      return rows.map(row => row.user);
     },
   };
 }

@@ -10,12 +10,7 @@ import { Router } from 'express';
 
 import type { AppContext } from '../../context';
 import { getUserId } from '../../http/authentication';
-import {
-  liftBan,
-  listBannedUsers,
-  listFollowers,
-  removeFollower,
-} from './followerManagement.service';
+import { listFollowers, removeFollower } from './followerManagement.service';
 import {
   followChannel,
   markChannelRead,
@@ -65,18 +60,6 @@ export function createFollowRouter(context: AppContext): Router {
     const { id, userId } = memberParamsSchema.parse(request.params);
     const { ban } = removalQuerySchema.parse(request.query);
     await removeFollower(context, getUserId(request), { channelId: id, userId, shouldBan: ban });
-    response.status(204).end();
-  });
-
-  router.get('/channels/:id/bans', async (request, response) => {
-    const { id } = idParamsSchema.parse(request.params);
-    const query = pageQuerySchema.parse(request.query);
-    response.json(await listBannedUsers(context, getUserId(request), id, query));
-  });
-
-  router.delete('/channels/:id/bans/:userId', async (request, response) => {
-    const { id, userId } = memberParamsSchema.parse(request.params);
-    await liftBan(context, getUserId(request), id, userId);
     response.status(204).end();
   });
 

@@ -68,19 +68,19 @@ export async function removeMember(
   context: AppContext,
   requesterId: string,
   { chatId, userId }: ChatUserPair,
-  { ban }: { ban: boolean },
+  { shouldBan }: { shouldBan: boolean },
 ): Promise<void> {
-  if (ban) await requireUser(context, userId);
+  if (shouldBan) await requireUser(context, userId);
 
   const departure = await context.repositories.runInTransaction(async transaction => {
     const chat = await lockExistingChat(transaction, chatId);
     await requireChatAdmin(transaction, requesterId, chatId);
-    const member = ban
+    const member = shouldBan
       ? await transaction.memberships.findMember(chatId, userId)
       : await getMember(transaction, { chatId, userId });
 
     await transaction.memberships.deleteMembership(chatId, userId);
-    if (ban) await transaction.memberships.insertBan(chatId, userId);
+    if (shouldBan) await transaction.chatBans.insertBan(chatId, userId);
     return member && { chat, member };
   });
   if (departure) announceGroupDeparture(context, departure, 'removed');

@@ -41,14 +41,6 @@ export interface MembershipRepository {
   setRole(chatId: string, userId: string, role: Role): Promise<void>;
   setNonAdminRoles(chatId: string, role: Role): Promise<void>;
   setMuted(chatId: string, userId: string, isMuted: boolean): Promise<void>;
-  insertBan(chatId: string, userId: string): Promise<void>;
-  deleteBan(chatId: string, userId: string): Promise<void>;
-  /** Ordered by username. */
-  listBannedUsers(
-    chatId: string,
-    afterUsername: string | null,
-    limit: number,
-  ): Promise<PublicUserRecord[]>;
 }
 
 const SELECT_MEMBERS = `
@@ -151,32 +143,6 @@ export function createMembershipRepository(database: Database): MembershipReposi
         'UPDATE memberships SET is_muted = $3 WHERE (chat_id, user_id) = ($1, $2)',
         [chatId, userId, isMuted],
       );
-    },
-
-    async insertBan(chatId, userId) {
-      await database.query(
-        'INSERT INTO chat_bans (chat_id, user_id) VALUES ($1, $2) ON CONFLICT DO NOTHING',
-        [chatId, userId],
-      );
-    },
-
-    async deleteBan(chatId, userId) {
-      await database.query('DELETE FROM chat_bans WHERE (chat_id, user_id) = ($1, $2)', [
-        chatId,
-        userId,
-      ]);
-    },
-
-    async listBannedUsers(chatId, afterUsername, limit) {
-      const { rows } = await database.query<PublicUserRecord>(
-        `SELECT users.id, users.username, users.avatar_image_id AS "avatarImageId"
-         FROM chat_bans JOIN users ON users.id = chat_bans.user_id
-         WHERE chat_id = $1 AND ($2::text IS NULL OR users.username > $2)
-         ORDER BY users.username
-         LIMIT $3`,
-        [chatId, afterUsername, limit],
-      );
-      return rows;
     },
   };
 }

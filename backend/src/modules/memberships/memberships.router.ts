@@ -4,7 +4,6 @@ import {
   joinRequestSchema,
   memberParamsSchema,
   memberQuerySchema,
-  pageQuerySchema,
   removalQuerySchema,
 } from '@samesky/contract';
 import { Router } from 'express';
@@ -13,7 +12,6 @@ import { createKeyedBatcher } from '../../batcher';
 import type { AppContext } from '../../context';
 import { getUserId } from '../../http/authentication';
 import { getChat } from '../chats/chats.service';
-import { liftBan, listBannedUsers } from './bans.service';
 import { leaveChat, removeMember } from './departure.service';
 import { joinChat, type Join } from './joining.service';
 import { changeRole, listMembers } from './memberships.service';
@@ -53,21 +51,9 @@ export function createMembershipRouter(context: AppContext): Router {
   router.delete('/chats/:id/members/:userId', async (request, response) => {
     const requesterId = getUserId(request);
     const { id: chatId, userId } = memberParamsSchema.parse(request.params);
-    const query = removalQuerySchema.parse(request.query);
+    const { ban } = removalQuerySchema.parse(request.query);
     if (userId === requesterId) await leaveChat(context, userId, chatId);
-    else await removeMember(context, requesterId, { chatId, userId }, query);
-    response.status(204).end();
-  });
-
-  router.get('/chats/:id/bans', async (request, response) => {
-    const { id } = idParamsSchema.parse(request.params);
-    const query = pageQuerySchema.parse(request.query);
-    response.json(await listBannedUsers(context, getUserId(request), id, query));
-  });
-
-  router.delete('/chats/:id/bans/:userId', async (request, response) => {
-    const { id: chatId, userId } = memberParamsSchema.parse(request.params);
-    await liftBan(context, getUserId(request), { chatId, userId });
+    else await removeMember(context, requesterId, { chatId, userId }, { shouldBan: ban });
     response.status(204).end();
   });
 

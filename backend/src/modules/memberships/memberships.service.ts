@@ -1,7 +1,6 @@
 import {
   idSchema,
   roleSchema,
-  timestampSchema,
   type MemberQuery,
   type Membership,
   type Page,
@@ -12,7 +11,7 @@ import { z } from 'zod';
 import { AppError } from '../../appError';
 import type { AppContext } from '../../context';
 import type { Repositories } from '../../database/repositories';
-import { createPage, decodeCursor } from '../../pagination';
+import { createPage, cursorTimeSchema, decodeCursor } from '../../pagination';
 import type { ChatUserPair } from '../chats/chatAccess.repository';
 import {
   lockExistingChat,
@@ -25,7 +24,7 @@ import { toMembership } from './memberships.responses';
 
 const positionSchema = z.object({
   role: roleSchema,
-  joinedAt: timestampSchema.pipe(z.coerce.date()),
+  joinedAt: cursorTimeSchema,
   userId: idSchema,
 });
 

@@ -5,7 +5,7 @@ import { AppError } from '../../appError';
 import type { AppContext } from '../../context';
 import { createPage, decodeCursor } from '../../pagination';
 import type { ChatAccess } from '../chats/chatAccess.repository';
-import { canReadChat, requireChatAccess } from '../chats/chatAccess.service';
+import { findChatAccess, requireChatAccess } from '../chats/chatAccess.service';
 import type { MessageRecord } from './messages.repository';
 import { toMessage } from './messages.responses';
 
@@ -29,8 +29,8 @@ export async function requireMessageAccess(
 ): Promise<{ message: MessageRecord; access: ChatAccess }> {
   const [message] = await repositories.messages.listMessagesById([messageId]);
   if (!message) throw createMessageNotFoundError(messageId);
-  const [access] = await repositories.chatAccess.listAccess([{ chatId: message.chatId, userId }]);
-  if (!access || !canReadChat(access)) throw createMessageNotFoundError(messageId);
+  const access = await findChatAccess(repositories, userId, message.chatId);
+  if (!access) throw createMessageNotFoundError(messageId);
   return { message, access };
 }
 

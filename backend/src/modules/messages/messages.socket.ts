@@ -2,6 +2,7 @@ import { chatSubscriptionSchema, readMessagePayloadSchema } from '@samesky/contr
 
 import { createBatcher } from '../../batcher';
 import type { AppContext } from '../../context';
+import { createKeyedQueue } from '../../keyedQueue';
 import { handleEvent } from '../../realtime/handleEvent';
 import { createMessageNotFoundError } from './messages.service';
 import { registerSendEvent } from './messageSending.socket';
@@ -26,14 +27,17 @@ export function registerMessageEvents(context: AppContext): void {
 
   registerSendEvent(context);
   context.io.on('connection', socket => {
+    // Unsubscribing needs no query, so it would overtake the subscription that it cancels.
+    const runInOrder = createKeyedQueue();
+
     handleEvent(context, socket, 'message.read', readMessagePayloadSchema, payload =>
       handleReceipt({ ...payload, userId: socket.data.userId }),
     );
     handleEvent(context, socket, 'chat.subscribe', chatSubscriptionSchema, ({ chatId }) =>
-      subscribeToChat(context, socket, chatId),
+      runInOrder(chatId, () => subscribeToChat(context, socket, chatId)),
     );
     handleEvent(context, socket, 'chat.unsubscribe', chatSubscriptionSchema, ({ chatId }) =>
-      unsubscribeFromChat(socket, chatId),
+      runInOrder(chatId, () => unsubscribeFromChat(socket, chatId)),
     );
   });
   context.io.on('subscriptions.revoke', (revocation, acknowledge) =>

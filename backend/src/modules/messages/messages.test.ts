@@ -243,6 +243,20 @@ describe.each(STORES)('messages on %s', store => {
       expect(outsiderSocket.getEvents('message.new')).toEqual([]);
     });
 
+    it('ends with a chat.unsubscribe that arrives while it is still running', async () => {
+      const { adminSocket, chatId } = await createTestConversation(backend);
+      const outsiderSocket = await connectTestSocket(await createTestUser(backend));
+
+      await Promise.all([
+        outsiderSocket.socket.emitWithAck('chat.subscribe', { chatId }),
+        outsiderSocket.socket.emitWithAck('chat.unsubscribe', { chatId }),
+      ]);
+      await sendTestMessage(adminSocket, { chatId });
+
+      await outsiderSocket.flushEvents();
+      expect(outsiderSocket.getEvents('message.new')).toEqual([]);
+    });
+
     it('keeps delivering to a member after chat.unsubscribe', async () => {
       const { adminSocket, memberSocket, chatId } = await createTestConversation(backend);
 

@@ -7,8 +7,7 @@ import { AppError } from '../../appError';
 import type { AppContext } from '../../context';
 import { requireUser } from '../accounts/accounts.service';
 import { requireReadableChannel } from '../channels/channelAccess.service';
-import type { ChatAccess } from '../chats/chatAccess.repository';
-import { canReadChat } from '../chats/chatAccess.service';
+import { findChatAccess } from '../chats/chatAccess.service';
 import { readImage } from '../images/images.service';
 import { endMatchBetween } from '../selfie/selfieMatch.service';
 import type { ContentRecord } from './reportedContent.repository';
@@ -25,16 +24,6 @@ interface ReportSubject extends Pick<
   contents: ContentRecord[];
   /** The one image that the report copies. */
   imageId: string | null;
-}
-
-/** Returns null unless the user can read the chat. */
-async function findChatAccess(
-  { repositories }: AppContext,
-  userId: string,
-  chatId: string,
-): Promise<ChatAccess | null> {
-  const accessList = await repositories.chatAccess.listAccess([{ chatId, userId }]);
-  return accessList.find(canReadChat) ?? null;
 }
 
 /** Oldest first. A null `senderId` selects every sender. */
@@ -58,7 +47,8 @@ async function listEvidenceMessages(
 async function loadUserSubject(
   context: AppContext,
   reporterId: string,
-  { targetUserId, chatId }: { targetUserId: string; chatId?: string },
+  targetUserId: string,
+  chatId: ReportTarget['chatId'],
 ): Promise<ReportSubject> {
   const user = await requireUser(context, targetUserId);
   const subject = {
@@ -67,7 +57,7 @@ async function loadUserSubject(
     targetUserId,
     imageId: user.avatarImageId,
   } as const;
-  const access = chatId && (await findChatAccess(context, reporterId, chatId));
+  const access = chatId && (await findChatAccess(context.repositories, reporterId, chatId));
   if (!access) return { ...subject, chatId: null, contents: [] };
 
   const isOneToOne = access.kind === 'dm' || access.kind === 'selfie';
@@ -84,47 +74,74 @@ function toContentSubject(
   return { targetKind, targetId, targetUserId: authorId, chatId, contents: [content], imageId };
 }
 
-/** Content that the reporter cannot read is indistinguishable from content that does not exist. */
-async function loadSubject(
+async function loadMessageSubject(
   context: AppContext,
   reporterId: string,
-  target: ReportTarget,
+  messageId: string,
 ): Promise<ReportSubject> {
-  const { reports } = context.repositories;
-
-  if ('messageId' in target) {
-    const message = await reports.findMessageContent(target.messageId);
-    if (!message || !(await findChatAccess(context, reporterId, message.chatId))) {
-      throw new AppError('MESSAGE_NOT_FOUND', `Message ${target.messageId} does not exist`);
-    }
-    return toContentSubject('message', target.messageId, message);
+  const message = await context.repositories.reports.findMessageContent(messageId);
+  if (!message || !(await findChatAccess(context.repositories, reporterId, message.chatId))) {
+    throw new AppError('MESSAGE_NOT_FOUND', `Message ${messageId} does not exist`);
   }
+  return toContentSubject('message', messageId, message);
+}
 
-  if ('postId' in target) {
-    const post = await reports.findPostContent(target.postId);
-    if (!post || !(await findChatAccess(context, reporterId, post.chatId))) {
-      throw new AppError('POST_NOT_FOUND', `Post ${target.postId} does not exist`);
-    }
-    return toContentSubject('post', target.postId, post);
+async function loadPostSubject(
+  context: AppContext,
+  reporterId: string,
+  postId: string,
+): Promise<ReportSubject> {
+  const post = await context.repositories.reports.findPostContent(postId);
+  if (!post || !(await findChatAccess(context.repositories, reporterId, post.chatId))) {
+    throw new AppError('POST_NOT_FOUND', `Post ${postId} does not exist`);
   }
+  return toContentSubject('post', postId, post);
+}
 
-  if ('targetUserId' in target) return loadUserSubject(context, reporterId, target);
-
-  if ('chatId' in target) {
-    const chat = await reports.findChatContent(target.chatId);
-    if (!chat || !(await findChatAccess(context, reporterId, target.chatId))) {
-      throw new AppError('CHAT_NOT_FOUND', `Chat ${target.chatId} does not exist`);
-    }
-    const messages = await listEvidenceMessages(context, target.chatId, null);
-    return { ...toContentSubject('chat', target.chatId, chat), contents: [chat, ...messages] };
+/** A DM or selfie room has no creator, so its report concerns the other member. */
+async function loadChatSubject(
+  context: AppContext,
+  reporterId: string,
+  chatId: string,
+): Promise<ReportSubject> {
+  const { chats, reports } = context.repositories;
+  const chat = await reports.findChatContent(chatId);
+  if (!chat || !(await findChatAccess(context.repositories, reporterId, chatId))) {
+    throw new AppError('CHAT_NOT_FOUND', `Chat ${chatId} does not exist`);
   }
+  const partner = (await chats.findChatView(chatId, reporterId))?.partner;
+  if (partner) return loadUserSubject(context, reporterId, partner.id, chatId);
 
-  await requireReadableChannel(context.repositories, reporterId, target.channelId);
-  const channel = await reports.findChannelContent(target.channelId);
-  if (!channel) {
-    throw new AppError('CHANNEL_NOT_FOUND', `Channel ${target.channelId} does not exist`);
-  }
-  return toContentSubject('channel', target.channelId, channel);
+  const messages = await listEvidenceMessages(context, chatId, null);
+  return { ...toContentSubject('chat', chatId, chat), contents: [chat, ...messages] };
+}
+
+async function loadChannelSubject(
+  { repositories }: AppContext,
+  reporterId: string,
+  channelId: string,
+): Promise<ReportSubject> {
+  await requireReadableChannel(repositories, reporterId, channelId);
+  const channel = await repositories.reports.findChannelContent(channelId);
+  if (!channel) throw new AppError('CHANNEL_NOT_FOUND', `Channel ${channelId} does not exist`);
+  return toContentSubject('channel', channelId, channel);
+}
+
+/** Content that the reporter cannot read is indistinguishable from content that does not exist. */
+function loadSubject(
+  context: AppContext,
+  reporterId: string,
+  { messageId, postId, targetUserId, chatId, channelId }: ReportTarget,
+): Promise<ReportSubject> {
+  if (messageId) return loadMessageSubject(context, reporterId, messageId);
+  if (postId) return loadPostSubject(context, reporterId, postId);
+  if (targetUserId) return loadUserSubject(context, reporterId, targetUserId, chatId);
+  if (chatId) return loadChatSubject(context, reporterId, chatId);
+  if (channelId) return loadChannelSubject(context, reporterId, channelId);
+  throw new AppError(
+    'INVALID_INPUT',
+    'Expected one of targetUserId, messageId, postId, chatId and channelId',
+  );
 }
 
 function toEvidenceItem({ authorUsername, text, imageId }: ContentRecord): EvidenceItem {
@@ -136,7 +153,7 @@ export async function createReport(
   reporterId: string,
   request: CreateReportRequest,
 ): Promise<{ id: string }> {
-  if ('targetUserId' in request && request.targetUserId === reporterId) {
+  if (request.targetUserId === reporterId) {
     throw new AppError('INVALID_INPUT', 'targetUserId must not be the requesting user');
   }
   const { contents, imageId, ...target } = await loadSubject(context, reporterId, request);

@@ -127,20 +127,42 @@ describe.each(STORES)('reports on %s', store => {
     expect(report).toMatchObject({ chatId: null, evidence: [] });
   });
 
-  it('treats a private chat and its messages as missing for an outsider', async () => {
-    const chat = await createTestChat(author, { privacy: 'private' });
-    const messageId = await sendMessage(author, chat.id, 'Secret');
+  it('treats the report of a selfie room as a report of the partner', async () => {
+    const { chatId } = await createTestMatch(reporter, author);
 
-    expect((await sendReport({ chatId: chat.id })).body.error.code).toBe('CHAT_NOT_FOUND');
-    expect((await sendReport({ messageId })).body.error.code).toBe('MESSAGE_NOT_FOUND');
+    const report = await createReport({ chatId });
+
+    expect(report).toMatchObject({ targetKind: 'user', targetUserId: author.id, chatId });
   });
 
-  it('treats a private channel and its posts as missing for an outsider', async () => {
-    const channel = await createTestChannel(author, { privacy: 'private' });
-    const post = await createTestPost(author, channel);
+  it('ignores the targets that are null', async () => {
+    const report = await createReport({ targetUserId: author.id, chatId: null, messageId: null });
 
-    expect((await sendReport({ channelId: channel.id })).body.error.code).toBe('CHANNEL_NOT_FOUND');
-    expect((await sendReport({ postId: post.id })).body.error.code).toBe('POST_NOT_FOUND');
+    expect(report).toMatchObject({ targetKind: 'user', targetUserId: author.id });
+  });
+
+  it.each([
+    ['chatId', 'CHAT_NOT_FOUND'],
+    ['messageId', 'MESSAGE_NOT_FOUND'],
+  ] as const)("answers an outsider's %s of a private chat with %s", async (field, code) => {
+    const { id: chatId } = await createTestChat(author, { privacy: 'private' });
+    const ids = { chatId, messageId: await sendMessage(author, chatId, 'Secret') };
+
+    const response = await sendReport({ [field]: ids[field] });
+
+    expect(response.body.error.code).toBe(code);
+  });
+
+  it.each([
+    ['channelId', 'CHANNEL_NOT_FOUND'],
+    ['postId', 'POST_NOT_FOUND'],
+  ] as const)("answers an outsider's %s of a private channel with %s", async (field, code) => {
+    const channel = await createTestChannel(author, { privacy: 'private' });
+    const ids = { channelId: channel.id, postId: (await createTestPost(author, channel)).id };
+
+    const response = await sendReport({ [field]: ids[field] });
+
+    expect(response.body.error.code).toBe(code);
   });
 
   it.each([

@@ -25,7 +25,7 @@ export async function announceDiscussionChange(
   const post = await context.repositories.posts.findPostView(id, null);
   if (!post) return;
   const { recentCommenters, ...counts } = toDiscussionSummary(post);
-  const blockerIds = await context.repositories.posts.listBlockerIds(
+  const blockerIds = await context.repositories.blocks.listBlockerIds(
     recentCommenters.map(user => user.id),
   );
 

@@ -49,8 +49,6 @@ export interface PostRepository {
     limit: number,
   ): Promise<PostView[]>;
   listDiscussionChatIds(channelId: string): Promise<string[]>;
-  /** The users who have blocked any of the commenters. */
-  listBlockerIds(commenterIds: string[]): Promise<string[]>;
   updatePost(post: Pick<PostRecord, 'id' | 'text' | 'imageId' | 'editedAt'>): Promise<void>;
   /** A channel has at most one pinned post, so unpin the current one first. */
   setPinned(postId: string, isPinned: boolean): Promise<void>;
@@ -153,14 +151,6 @@ export function createPostRepository(database: Database): PostRepository {
         [channelId],
       );
       return rows.map(row => row.chatId);
-    },
-
-    async listBlockerIds(commenterIds) {
-      const { rows } = await database.query<{ blockerId: string }>(
-        'SELECT blocker_id AS "blockerId" FROM blocks WHERE blocked_id = ANY($1)',
-        [commenterIds],
-      );
-      return rows.map(row => row.blockerId);
     },
 
     async updatePost({ id, text, imageId, editedAt }) {

@@ -89,6 +89,20 @@ describe.each(STORES)('posts on %s', store => {
       expect(followerSocket.getEvents('post.new')).toHaveLength(1);
     });
 
+    it('does not reach a reader who unsubscribes while still subscribing', async () => {
+      const { owner, channel } = await createFollowedChannel(backend);
+      const readerSocket = await connectTestSocket(await createTestUser(backend));
+
+      await Promise.all([
+        readerSocket.socket.emitWithAck('channel.subscribe', { channelId: channel.id }),
+        readerSocket.socket.emitWithAck('channel.unsubscribe', { channelId: channel.id }),
+      ]);
+      await createTestPost(owner, channel);
+
+      await readerSocket.flushEvents();
+      expect(readerSocket.getEvents('post.new')).toEqual([]);
+    });
+
     it('reaches a non-follower only between subscribing and unsubscribing', async () => {
       const { owner, channel } = await createFollowedChannel(backend);
       const { socket, flushEvents, getEvents } = await connectTestSocket(

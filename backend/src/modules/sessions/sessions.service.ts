@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import {
   idSchema,
-  timestampSchema,
   type DeviceSession,
   type Page,
   type PageQuery,
@@ -13,7 +12,7 @@ import { z } from 'zod';
 import { AppError } from '../../appError';
 import type { AppContext } from '../../context';
 import type { Repositories } from '../../database/repositories';
-import { createPage, decodeCursor } from '../../pagination';
+import { createPage, cursorTimeSchema, decodeCursor } from '../../pagination';
 import { disconnectRoom, getSessionRoom } from '../../realtime/rooms';
 import { createSessionToken, hashToken } from '../../tokens';
 import type { UserRecord } from '../accounts/accounts.repository';
@@ -27,7 +26,7 @@ export interface Session extends SessionWithUser {
 
 const positionSchema = z.object({
   id: idSchema,
-  createdAt: timestampSchema.transform(timestamp => new Date(timestamp)),
+  createdAt: cursorTimeSchema,
 });
 
 /** Only the token's hash is stored, so the returned token cannot be retrieved again. */
