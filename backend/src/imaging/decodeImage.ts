@@ -1,5 +1,4 @@
 import { IMAGE_MAX_EDGE, IMAGE_MAX_PIXELS } from '@samesky/contract';
-import decodeHeic from 'heic-decode';
 import sharp, { type Sharp } from 'sharp';
 
 import { AppError } from '../appError';
@@ -16,7 +15,9 @@ async function openImageFile(file: Uint8Array): Promise<Sharp> {
   const { compression } = await image.metadata();
   if (compression !== 'hevc') return image.autoOrient();
 
-  // The prebuilt sharp binary reads HEIC headers but has no HEVC decoder.
+  // The prebuilt sharp binary reads HEIC headers but has no HEVC decoder. This one costs 20 MB in
+  // every thread that imports it.
+  const { default: decodeHeic } = await import('heic-decode');
   const { data, width, height } = await decodeHeic({ buffer: file });
   return sharp(data, { raw: { width, height, channels: 4 } });
 }

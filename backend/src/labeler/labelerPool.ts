@@ -1,7 +1,6 @@
-import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
-import { clamp, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { Piscina } from 'piscina';
 
 import { AppError } from '../appError';
@@ -11,8 +10,10 @@ import type { LabelPhoto } from './photoReading';
 import type { WorkerResult, WorkerTask } from './workerProtocol';
 
 const RETRY_AFTER_MS = 3000;
+/** Keeps a slow conversion from using up its own task's time in the queue. */
+const CONVERTED_TASK_MIN_TIMEOUT_MS = 1000;
 /** Workers yield the processor to the main thread, which delivers messages. */
-const WORKER_NICE_INCREMENT = process.platform === 'linux' ? 10 : 0;
+const WORKER_NICE_INCREMENT = process.platform === 'linux' ? 5 : 0;
 
 export interface LabelerPoolOptions {
   workerPath: string;
@@ -27,8 +28,8 @@ export interface LabelerPoolOptions {
 const DEFAULT_OPTIONS: LabelerPoolOptions = {
   // The worker is this module's sibling both as source and in the build.
   workerPath: path.join(__dirname, `labeler.worker${path.extname(__filename)}`),
-  // One core is left to the main thread. A third copy of the models would exceed 1 GB.
-  workerCount: clamp(availableParallelism() - 1, 1, 2),
+  // Each further worker adds 250 MB, which leaves too little of 1 GB for decoding a HEIC file.
+  workerCount: 1,
   maxQueueLength: 24,
   // With the task's own time, this stays well below the client's REQUEST_TIMEOUT_MS.
   queueTimeoutMs: 8000,
@@ -59,6 +60,14 @@ async function runOnWorker<Value>(
   return result.value;
 }
 
+async function convertHeifTask(heifWorkers: Piscina, task: WorkerTask): Promise<WorkerTask> {
+  const file = await runOnWorker<Uint8Array>(heifWorkers, 'convertToPng', task);
+  return {
+    file,
+    startDeadline: Math.max(task.startDeadline, Date.now() + CONVERTED_TASK_MIN_TIMEOUT_MS),
+  };
+}
+
 /** Resolves once the workers have loaded their models. Piscina replaces a worker that exits. */
 export async function startLabelerPool(
   logger: Logger,
@@ -86,17 +95,15 @@ export async function startLabelerPool(
   const heifWorkers = createWorkers('convertToPng', 0, 1);
   let pendingTaskCount = 0;
 
-  async function submitTask<Value>(name: string, originalFile: Buffer): Promise<Value> {
+  async function submitTask<Value>(name: string, file: Buffer): Promise<Value> {
     if (pendingTaskCount >= workerCount + maxQueueLength) {
       throw createBusyError(`The labeler queue is at its limit of ${maxQueueLength} tasks`);
     }
-    const startDeadline = Date.now() + queueTimeoutMs;
+    const task: WorkerTask = { file, startDeadline: Date.now() + queueTimeoutMs };
     pendingTaskCount += 1;
     try {
-      const file: Uint8Array = isHeifContainer(originalFile)
-        ? await runOnWorker(heifWorkers, 'convertToPng', { file: originalFile, startDeadline })
-        : originalFile;
-      return await runOnWorker(modelWorkers, name, { file, startDeadline });
+      const decodableTask = isHeifContainer(file) ? await convertHeifTask(heifWorkers, task) : task;
+      return await runOnWorker(modelWorkers, name, decodableTask);
     } finally {
       pendingTaskCount -= 1;
     }

@@ -8,9 +8,10 @@ const MIN_LETTER_SIZE = 0.02;
 
 /** The share of the photo that text must cover to be its subject. */
 const MIN_COVERAGE = 0.008;
-/** One short word is often a brand or a shirt. */
-const SHORT_TEXT_MIN_COVERAGE = 0.025;
+/** One short word is often a brand or a shirt, and text along the edges a caption. */
+const DOUBTFUL_TEXT_MIN_COVERAGE = 0.025;
 const SHORT_TEXT_MAX_LENGTH = 9;
+const EDGE_MAX_CENTRALITY = 0.5;
 /** Recognized scenes are full of advertisements and signs. */
 const SCENE_MIN_COVERAGE = 0.06;
 /** Several words across much of a scene's width are a banner. */
@@ -26,11 +27,11 @@ export interface ClassifiedPhoto {
   labels: string[];
 }
 
-/** 1 at the center. People aim at what they mean, though a title may sit at the top or bottom. */
+/** From 1 at the center, where people aim, to 0 at the edges, where watermarks are. */
 function getCentrality({ center }: TextLine, { width, height }: ClassifiedPhoto): number {
   const offsetX = (2 * center.x) / width - 1;
   const offsetY = (2 * center.y) / height - 1;
-  return (1 - offsetX ** 2) * (1 - offsetY ** 2 / 2);
+  return (1 - offsetX ** 2) * (1 - Math.abs(offsetY) ** 3);
 }
 
 function isSceneTopic(label: string): boolean {
@@ -46,7 +47,8 @@ function getMinCoverage(rows: TextLine[], photo: ClassifiedPhoto): number {
     return rows.some(row => isBanner(row, photo)) ? BANNER_MIN_COVERAGE : SCENE_MIN_COVERAGE;
   }
   const isShortText = sumBy(rows, row => row.text.length) <= SHORT_TEXT_MAX_LENGTH;
-  return isShortText ? SHORT_TEXT_MIN_COVERAGE : MIN_COVERAGE;
+  const isEdgeText = rows.every(row => getCentrality(row, photo) < EDGE_MAX_CENTRALITY);
+  return isShortText || isEdgeText ? DOUBTFUL_TEXT_MIN_COVERAGE : MIN_COVERAGE;
 }
 
 /** `letterSize` is that of the dominant row, in pixels. */

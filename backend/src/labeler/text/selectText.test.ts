@@ -74,6 +74,10 @@ describe('selectText', () => {
     expect(selectText([createLine('HARBOUR CUP FINAL', 90)], photo)).toHaveLength(1);
   });
 
+  it('ignores a watermark at the edge', () => {
+    expect(selectText([createLine('Shot on a phone', 90, 1500)], PHOTO)).toEqual([]);
+  });
+
   it('ignores a small sign', () => {
     expect(selectText([createLine('No parking', 40)], PHOTO)).toEqual([]);
   });
