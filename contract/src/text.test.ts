@@ -11,6 +11,9 @@ describe('labelSchema', () => {
     ['ＳＵＮＳＥＴ', 'sunset'],
     ['Ame\u0301lie', 'amélie'],
     ['The   Matrix', 'the matrix'],
+    ['Straße', 'strasse'],
+    ['İstanbul', 'istanbul'],
+    ['\u200ESunset\u200B', 'sunset'],
     ['Schindler’s List', "schindler's list"],
   ])('normalizes %j to %j', (input, expected) => {
     expect(labelSchema.parse(input)).toBe(expected);

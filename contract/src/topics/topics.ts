@@ -35,11 +35,20 @@ for (const topic of TOPICS) {
   }
 }
 
-/** Applies NFKC, lowercases, collapses whitespace and removes a leading "#". */
-export function foldLabel(text: string): string {
+/** Soft hyphens, zero-width spaces and direction marks, which pasted text often carries. */
+const FORMAT_CHARACTER_PATTERN = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069]/g;
+
+/** `toLowerCase` alone leaves "ß" different from "SS", and a dot above the "i" of "İ". */
+function foldCase(text: string): string {
   return text
-    .normalize('NFKC')
     .toLowerCase()
+    .replace(/ß/g, 'ss')
+    .replace(/i\u0307/g, 'i');
+}
+
+/** Applies NFKC, folds case, collapses whitespace and removes a leading "#". */
+export function foldLabel(text: string): string {
+  return foldCase(text.replace(FORMAT_CHARACTER_PATTERN, '').normalize('NFKC'))
     .replace(/[‘’]/g, "'")
     .replace(/^[\s#]+/, '')
     .replace(/\s+/g, ' ')
