@@ -1,7 +1,7 @@
 import type { Database } from '../../database/pool';
 
 export interface AccountDeletionRepository {
-  /** Atomically closes every way into the account, and hides its profile. */
+  /** Atomically revokes the sessions, clears the email and hides the profile. */
   startDeletion(userId: string, startedAt: Date): Promise<void>;
   /** The ids of the users whose deletion is unfinished. */
   listUnfinishedDeletions(startedBefore: Date): Promise<string[]>;

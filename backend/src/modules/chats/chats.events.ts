@@ -38,7 +38,7 @@ export function announceChatUpdate(io: SocketServer, chatId: string): void {
 
 /**
  * Above `MEMBER_COUNT_STEP` members, only its multiples are announced: telling every member of
- * every join would cost a number of frames that is quadratic in the size of the crowd.
+ * every join would cost a number of frames that is quadratic in the member count.
  */
 export function announceMemberCount(io: SocketServer, chatId: string, memberCount: number): void {
   if (memberCount > MEMBER_COUNT_STEP && memberCount % MEMBER_COUNT_STEP !== 0) return;

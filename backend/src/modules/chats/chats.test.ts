@@ -13,7 +13,7 @@ import { sendTestMessage } from '../../../../test/factories/messages';
 import { createTestUser } from '../../../../test/factories/users';
 import { runTransaction } from '../../database/pool';
 
-describe.each(STORES)('on %s', store => {
+describe.each(STORES)('chats on %s', store => {
   const backend = setUpTestBackend(store);
 
   describe('POST /chats', () => {

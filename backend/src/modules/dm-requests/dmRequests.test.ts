@@ -14,7 +14,7 @@ async function createPendingRequest(backend: { url: string }) {
   return { sender, receiver, request, path: `/dm-requests/${request.id}` };
 }
 
-describe.each(STORES)('on %s', store => {
+describe.each(STORES)('DM requests on %s', store => {
   const backend = setUpTestBackend(store);
 
   describe('POST /dm-requests', () => {

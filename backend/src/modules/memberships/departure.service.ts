@@ -119,7 +119,7 @@ async function forceDeparture(context: AppContext, userId: string, chatId: strin
 
 /**
  * Ends every membership of the user, without a permission check. A group that loses its last admin
- * is handed on; a group that becomes empty is deleted, and so is each one-to-one chat.
+ * gets a new one; a group that becomes empty is deleted, and so is each one-to-one chat.
  */
 export async function leaveAllChats(context: AppContext, userId: string): Promise<void> {
   const { chatIds } = await context.repositories.chatAccess.listJoinedIds(userId);

@@ -14,7 +14,7 @@ import { createTestConversation, sendTestMessage } from '../../../../test/factor
 import { createTestUser } from '../../../../test/factories/users';
 import { leaveAllChats } from './departure.service';
 
-describe.each(STORES)('on %s', store => {
+describe.each(STORES)('departures on %s', store => {
   const backend = setUpTestBackend(store);
 
   describe('leaving', () => {

@@ -17,7 +17,7 @@ async function searchUsernames(user: TestUser, chat: Chat, query: string): Promi
   return response.body.items.map((member: Membership) => member.user.username);
 }
 
-describe.each(STORES)('on %s', store => {
+describe.each(STORES)('memberships on %s', store => {
   const backend = setUpTestBackend(store);
 
   describe('POST /chats/:id/join', () => {

@@ -103,6 +103,12 @@ describe.each(STORES)('selfie queue on %s', store => {
   it('cancels a queue.join that is still running', async () => {
     const { socket } = await connectTestSocket(mira);
     const image = await uploadTestImage(mira);
+    const { images } = backend.context.repositories;
+    // Delays the join by the duration of one request.
+    jest.spyOn(images, 'findImage').mockImplementationOnce(async imageId => {
+      await tomas.delete('/selfie/queue');
+      return images.findImage(imageId);
+    });
 
     await Promise.all([
       socket.emitWithAck('queue.join', { imageId: image.id }),
