@@ -1,5 +1,5 @@
 /** Exports the web version, checks its contents and size, and compresses it for the backend. */
-import { readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
@@ -9,23 +9,25 @@ import { checkBundleSources } from './bundles/checkBundleSources';
 import { runNodeScript } from './bundles/runNodeScript';
 
 const OUTPUT_DIRECTORY = 'dist/web';
+/** A build replaces the previous one only once it has passed its checks. */
+const STAGING_DIRECTORY = 'dist/web-staging';
 const MAX_INITIAL_SCRIPT_KILOBYTES = 900;
 const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } };
 
 function listOutputFiles(namePattern: RegExp): string[] {
-  return readdirSync(OUTPUT_DIRECTORY, { recursive: true, encoding: 'utf8' })
+  return readdirSync(STAGING_DIRECTORY, { recursive: true, encoding: 'utf8' })
     .filter(name => namePattern.test(name))
-    .map(name => path.join(OUTPUT_DIRECTORY, name));
+    .map(name => path.join(STAGING_DIRECTORY, name));
 }
 
 function exportBundle(): void {
-  rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
+  rmSync(STAGING_DIRECTORY, { recursive: true, force: true });
   runNodeScript(
     'node_modules/expo/bin/cli',
     [
       'export',
       '--platform=web',
-      `--output-dir=${OUTPUT_DIRECTORY}`,
+      `--output-dir=${STAGING_DIRECTORY}`,
       '--source-maps',
       '--max-workers=2',
     ],
@@ -52,15 +54,17 @@ function compressTextFiles(): void {
 }
 
 function checkInitialScriptSize(): void {
-  const page = readFileSync(path.join(OUTPUT_DIRECTORY, 'index.html'), 'utf8');
+  const page = readFileSync(path.join(STAGING_DIRECTORY, 'index.html'), 'utf8');
   const scriptPaths = listOutputFiles(/\.js$/).filter(file => page.includes(path.basename(file)));
   const kilobytes = Math.ceil(sumBy(scriptPaths, file => statSync(`${file}.gz`).size) / 1000);
   const summary = `Initial JavaScript is ${kilobytes} kB gzipped; the limit is ${MAX_INITIAL_SCRIPT_KILOBYTES} kB`;
   if (kilobytes > MAX_INITIAL_SCRIPT_KILOBYTES) throw new Error(summary);
-  console.log(`${OUTPUT_DIRECTORY}: ${summary}`);
+  console.log(summary);
 }
 
 exportBundle();
 checkAndRemoveSourceMaps();
 compressTextFiles();
 checkInitialScriptSize();
+rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
+renameSync(STAGING_DIRECTORY, OUTPUT_DIRECTORY);

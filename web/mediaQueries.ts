@@ -8,8 +8,12 @@ function subscribeToResize(listener: () => void): () => void {
   return () => window.removeEventListener('resize', listener);
 }
 
+export function isWideWindow(): boolean {
+  return WIDE_WINDOW_QUERY.matches;
+}
+
 export function useIsWideWindow(): boolean {
-  return useSyncExternalStore(subscribeToResize, () => WIDE_WINDOW_QUERY.matches);
+  return useSyncExternalStore(subscribeToResize, isWideWindow);
 }
 
 /** True if the list, the conversation and the side pane fit beside each other. */

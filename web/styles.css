@@ -101,6 +101,6 @@ textarea {
 }
 
 /* The tab navigator leaves an unselected tab behind the selected one, where Tab would reach it. */
-.pane [aria-hidden='true'][style*='z-index: -1'] {
+[style*='z-index: -1'] > [aria-hidden='true'] {
   visibility: hidden;
 }

@@ -6,9 +6,6 @@ import { createTestChannel, createTestPost } from '../factories/channels';
 import { FIRST_MESSAGE, SIGNED_OUT, test } from './support/fixtures';
 import { getButton, getMessage, getTextbox } from './support/interactions';
 
-// Text that is fading in has less contrast than it ends with.
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
 async function findSeriousViolations(page: Page): Promise<string[]> {
   // The legacy mode saves a second page, which axe needs only for frames.
   const { violations } = await new AxeBuilder({ page })

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { linkPaths } from '@samesky/contract';
 
-import { createTestChannel, createTestPost } from '../factories/channels';
+import { createTestChannel, createTestComment, createTestPost } from '../factories/channels';
 import { createTestChat } from '../factories/chats';
 import { test } from './support/fixtures';
 import { getButton, getHeading, getTextbox } from './support/interactions';
@@ -77,4 +77,35 @@ test('asks before the rail leaves a form with input', async ({ page }) => {
   await getButton(page.getByRole('dialog'), 'Discard').click();
 
   await expect(getHeading(page, 'Discover')).toBeVisible();
+});
+
+test('asks before Escape closes a side pane with input', async ({ page, user }) => {
+  const chat = await createTestChat(user, { privacy: 'private' });
+  await page.goto(`/chat-editor?chatId=${chat.id}`);
+  await getTextbox(page, 'Name').fill('Roof garden');
+
+  await page.keyboard.press('Escape', { delay: 100 });
+  await getButton(page.getByRole('dialog'), 'Discard').click();
+
+  await expect(getHeading(page, 'Chat settings')).toBeVisible();
+});
+
+test("restores the discussion from the URL of a comment's thread", async ({ page, user }) => {
+  const post = await createTestPost(user, await createTestChannel(user, { privacy: 'private' }));
+  const commentId = await createTestComment(user, post);
+
+  await page.goto(linkPaths.thread(post.discussionChatId, commentId));
+
+  await expect(getTextbox(page, 'Add a comment')).toBeVisible();
+  await expect(getTextbox(page, 'Reply')).toBeVisible();
+});
+
+test('moves the keyboard focus from the rail into the selected tab', async ({ page }) => {
+  await page.goto('/discover');
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await getHeading(page, 'Profile').waitFor();
+
+  await page.keyboard.press('Tab');
+
+  await expect(getButton(page, 'Add profile photo')).toBeFocused();
 });

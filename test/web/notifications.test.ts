@@ -1,4 +1,5 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import { linkPaths } from '@samesky/contract';
 
 import { connectTestSocket } from '../backend/testSocket';
 import { createTestDm } from '../factories/dmRequests';
@@ -17,6 +18,19 @@ function recordNotifications(): void {
     }
   }
   Object.assign(window, { shownNotifications: [], Notification: RecordedNotification });
+}
+
+/** Resolves once the browser has connected and registered for notifications. */
+async function openWithNotifications(page: Page, path: string): Promise<void> {
+  await page.addInitScript(recordNotifications);
+  await Promise.all([page.waitForResponse(/\/api\/notifications/), page.goto(path)]);
+}
+
+function waitForNotification(page: Page, text: string) {
+  return page.waitForFunction(
+    expected => shownNotifications.find(({ body }) => body.includes(expected)),
+    text,
+  );
 }
 
 test('counts unread messages in the title', async ({ page, conversation }) => {
@@ -43,14 +57,37 @@ test("opens the chat from a direct message's notification", async ({
   conversation: { friend },
 }) => {
   const chatId = await createTestDm(user, friend);
-  await page.addInitScript(recordNotifications);
-  const registration = page.waitForResponse(/\/api\/notifications/);
-  await page.goto('/profile');
-  await registration;
+  await openWithNotifications(page, '/profile');
   await sendTestMessage(await connectTestSocket(friend), { chatId, text: 'Look west' });
-  const notification = await page.waitForFunction(() => shownNotifications.at(-1));
+  const notification = await waitForNotification(page, 'Look west');
 
   await notification.evaluate(target => target?.dispatchEvent(new Event('click')));
 
   await expect(getMessage(page, 'Look west')).toBeVisible();
+});
+
+test('shows no notification for a chat that is open beside its thread', async ({
+  page,
+  user,
+  conversation,
+}) => {
+  const friendSocket = await connectTestSocket(conversation.friend);
+  const chatId = await createTestDm(user, conversation.friend);
+  const userSocket = await connectTestSocket(user);
+  const rootId = await sendTestMessage(userSocket, { chatId });
+  const parentId = await sendTestMessage(userSocket, { chatId: conversation.chat.id });
+  await openWithNotifications(page, linkPaths.thread(chatId, rootId));
+
+  await sendTestMessage(friendSocket, { chatId, text: 'In view' });
+  await userSocket.waitForEvent('notification.new');
+  await sendTestMessage(friendSocket, {
+    chatId: conversation.chat.id,
+    parentId,
+    text: 'Elsewhere',
+  });
+
+  await waitForNotification(page, 'Elsewhere');
+  expect(
+    await page.evaluate(() => shownNotifications.map(({ body }) => body).join()),
+  ).not.toContain('In view');
 });

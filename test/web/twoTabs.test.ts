@@ -1,8 +1,11 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type BrowserContext, type Page } from '@playwright/test';
 
 import { listTestMessages } from '../factories/messages';
+import type { TestUser } from '../factories/users';
 import { FIRST_MESSAGE, test } from './support/fixtures';
 import { getMessage, getTextbox } from './support/interactions';
+
+const EXPECTED_TEXTS = [FIRST_MESSAGE, 'From the first tab', 'From the second tab'];
 
 async function queueMessage(page: Page, text: string): Promise<void> {
   await getTextbox(page, 'Message').fill(text);
@@ -10,31 +13,57 @@ async function queueMessage(page: Page, text: string): Promise<void> {
   await expect(getMessage(page, text)).toContainText('Sending');
 }
 
-test('delivers the queued messages of two tabs once, although one tab has closed', async ({
-  page,
-  context,
-  conversation,
-}) => {
+/** Opens `chatPath` in two tabs whose sockets cannot connect, and queues a message in each. */
+async function queueInTwoTabs(context: BrowserContext, chatPath: string) {
   let isSocketBlocked = true;
   await context.routeWebSocket(/socket\.io/, async socket => {
     if (isSocketBlocked) await socket.close();
     else socket.connectToServer();
   });
-  const secondPage = await context.newPage();
-  await page.goto(conversation.path);
-  await secondPage.goto(conversation.path);
-  await queueMessage(page, 'From the first tab');
+  const [firstPage, secondPage] = await Promise.all([context.newPage(), context.newPage()]);
+  await Promise.all([firstPage.goto(chatPath), secondPage.goto(chatPath)]);
+  await queueMessage(firstPage, 'From the first tab');
   await queueMessage(secondPage, 'From the second tab');
+
+  async function reconnectAndFlush(): Promise<void> {
+    isSocketBlocked = false;
+    await Promise.all(
+      context.pages().map(async page => {
+        // A return to the foreground skips the backoff delay.
+        await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+        await expect(getMessage(page, 'tab').filter({ hasNotText: 'Sending' })).toHaveCount(2);
+      }),
+    );
+  }
+
+  return { secondPage, reconnectAndFlush };
+}
+
+async function listStoredTexts(user: TestUser, chatId: string) {
+  return (await listTestMessages(user, chatId)).map(({ text }) => text).sort();
+}
+
+test('delivers each queued message once while two tabs send', async ({
+  context,
+  user,
+  conversation,
+}) => {
+  const { reconnectAndFlush } = await queueInTwoTabs(context, conversation.path);
+
+  await reconnectAndFlush();
+
+  expect(await listStoredTexts(user, conversation.chat.id)).toEqual(EXPECTED_TEXTS);
+});
+
+test('delivers the queued message of a tab that has closed', async ({
+  context,
+  user,
+  conversation,
+}) => {
+  const { secondPage, reconnectAndFlush } = await queueInTwoTabs(context, conversation.path);
   await secondPage.close();
 
-  isSocketBlocked = false;
-  await page.evaluate(() => window.dispatchEvent(new Event('online')));
+  await reconnectAndFlush();
 
-  await expect(getMessage(page, 'From the second tab')).not.toContainText('Sending');
-  const messages = await listTestMessages(conversation.friend, conversation.chat.id);
-  expect(messages.map(({ text }) => text).sort()).toEqual([
-    FIRST_MESSAGE,
-    'From the first tab',
-    'From the second tab',
-  ]);
+  expect(await listStoredTexts(user, conversation.chat.id)).toEqual(EXPECTED_TEXTS);
 });

@@ -10,6 +10,7 @@ import {
 import { Icon } from '../../src/shared/components/Icon';
 import type { ActionsTriggerProps } from '../../src/shared/shell/ShellContext';
 import { setMenuAnchor, type Point } from '../overlays/menuAnchor';
+import { attachMouseHandlers } from './attachMouseHandlers';
 
 /** Each area touches the parent, so the pointer reaches the button without ending the hover. */
 const PLACEMENT_CLASSES = {
@@ -17,35 +18,6 @@ const PLACEMENT_CLASSES = {
   right: 'inset-y-0 left-full items-center pl-1',
   corner: 'right-2 top-2',
 };
-
-/** A right click on selected text keeps the browser's own menu. */
-function subscribeToRightClicks(
-  element: HTMLElement,
-  listener: (point: Point) => void,
-): () => void {
-  let hasSelectedText = false;
-
-  function handleMouseDown(event: MouseEvent): void {
-    // macOS selects the word under a right click, so the selection is read before that.
-    const selection = document.getSelection();
-    hasSelectedText = selection?.type === 'Range' && selection.containsNode(element, true);
-    // A held button selects text, so it must not count as a long press.
-    event.stopPropagation();
-  }
-
-  function handleContextMenu(event: MouseEvent): void {
-    if (hasSelectedText) return;
-    event.preventDefault();
-    listener({ x: event.clientX, y: event.clientY });
-  }
-
-  element.addEventListener('mousedown', handleMouseDown);
-  element.addEventListener('contextmenu', handleContextMenu);
-  return () => {
-    element.removeEventListener('mousedown', handleMouseDown);
-    element.removeEventListener('contextmenu', handleContextMenu);
-  };
-}
 
 export function ActionsTrigger({
   accessibilityLabel,
@@ -62,7 +34,7 @@ export function ActionsTrigger({
 
   useEffect(() => {
     const parent = containerRef.current?.parentElement;
-    return parent ? subscribeToRightClicks(parent, point => openMenuAtPointer(point)) : undefined;
+    return parent ? attachMouseHandlers(parent, point => openMenuAtPointer(point)) : undefined;
   }, []);
 
   function handleClick(event: ReactMouseEvent): void {

@@ -53,3 +53,14 @@
   max-width: 480px;
   border-radius: 28px;
 }
+
+/* A conversation row is inset, so that its highlight, hover and focus are rounded. */
+[data-pane='list'] [aria-current] {
+  margin: 4px 10px;
+  padding: 8px 10px;
+  border-radius: 20px;
+}
+
+[data-pane='list'] [aria-current='true'] {
+  background-color: var(--control);
+}

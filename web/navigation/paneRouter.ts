@@ -1,4 +1,5 @@
 import {
+  StackActions,
   StackRouter,
   type ParamListBase,
   type PartialState,
@@ -67,6 +68,10 @@ export function createPaneRouter(
         // A screen acts as if it were on top, which closes the side pane that it had opened.
         const routes = state.routes.slice(0, sourceIndex + 1);
         return stackRouter.getStateForAction(replaceRoutes(state, routes), action, options);
+      }
+      if (action.type === 'POP_TO_TOP' && state.routeNames.includes('Tabs')) {
+        // The rail can have pushed more Tabs routes, and the user came from the latest one.
+        return stackRouter.getStateForAction(state, StackActions.popTo('Tabs'), options);
       }
       if (action.type !== 'NAVIGATE') return stackRouter.getStateForAction(state, action, options);
 

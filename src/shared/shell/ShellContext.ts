@@ -1,4 +1,4 @@
-import type { TabRouterOptions } from '@react-navigation/native';
+import type { Route, TabRouterOptions } from '@react-navigation/native';
 import {
   createContext,
   useContext,
@@ -61,6 +61,8 @@ export interface Shell {
   /** Keeps a form's focused field in view. A browser does that by itself. */
   FormFrame?: ComponentType<FormLayoutProps>;
   tabBackBehavior?: TabRouterOptions['backBehavior'];
+  /** The root stack's route in the main pane, which stays in view beside a side pane. */
+  findMainRoute?(routes: Route<string>[]): Route<string> | undefined;
 
   // Input from a mouse and a physical keyboard, which the phone app does not handle.
   ActionsTrigger?: ComponentType<ActionsTriggerProps>;

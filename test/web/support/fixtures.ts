@@ -30,8 +30,6 @@ interface TestFixtures {
   /** The browser is signed in as this user, unless the test uses `SIGNED_OUT`. */
   user: TestUser;
   conversation: Conversation;
-  /** Any entry that remains fails the test. */
-  consoleErrors: string[];
 }
 
 export const SIGNED_OUT = { storageState: { cookies: [], origins: [] } };
@@ -79,25 +77,21 @@ export const test = base.extend<TestFixtures, { backend: BackendProcess }>({
     friendSocket.socket.disconnect();
   },
 
-  consoleErrors: [
-    async ({ context }, use) => {
-      const errors: string[] = [];
-      context.on('weberror', webError => errors.push(String(webError.error())));
-      context.on('console', message => {
-        const isOfflineNotice = message.text().includes('ERR_INTERNET_DISCONNECTED');
-        if (message.type() === 'error' && !isOfflineNotice)
-          errors.push(`${message.text()} (${message.location().url})`);
-      });
-      // Chromium does not log a violation whose exception the script catches.
-      await context.addInitScript(() => {
-        document.addEventListener('securitypolicyviolation', event =>
-          console.error(`${event.violatedDirective} blocked ${event.blockedURI}`),
-        );
-      });
+  // Every test that opens a page fails on a console error.
+  context: async ({ context }, use) => {
+    const errors: string[] = [];
+    context.on('weberror', webError => errors.push(String(webError.error())));
+    context.on('console', message => {
+      if (message.type() === 'error') errors.push(`${message.text()} (${message.location().url})`);
+    });
+    // Chromium does not log a violation whose exception the script catches.
+    await context.addInitScript(() => {
+      document.addEventListener('securitypolicyviolation', event =>
+        console.error(`${event.violatedDirective} blocked ${event.blockedURI}`),
+      );
+    });
 
-      await use(errors);
-      expect(errors).toEqual([]);
-    },
-    { auto: true },
-  ],
+    await use(context);
+    expect(errors).toEqual([]);
+  },
 });

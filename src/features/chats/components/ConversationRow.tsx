@@ -70,7 +70,6 @@ export const ConversationRow = memo(function ConversationRow({
       onPress={openConversation}
       className="flex-row items-center gap-3 px-5 py-3 active:bg-card"
     >
-      {isOpen && <View className="absolute inset-x-2.5 inset-y-1 rounded-card bg-control" />}
       {isChannel(conversation) ? (
         <ChannelCover channel={conversation} />
       ) : (

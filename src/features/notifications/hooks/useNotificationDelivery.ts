@@ -10,16 +10,16 @@ import {
   registerPushToken,
   toLocalNotification,
 } from '../services/notificationService';
-import { useVisiblePath } from './useVisiblePath';
+import { useVisiblePaths } from './useVisiblePaths';
 
-/** Displays notifications while the app runs, except those for the visible screen. */
+/** Displays notifications while the app runs, except those for a visible screen. */
 export function useNotificationDelivery(): void {
   const { crashReports, device, notifications } = useAdapters();
   const services = useAccountServices();
-  const visiblePath = useVisiblePath();
+  const visiblePaths = useVisiblePaths();
 
   function displayNotification(notification: Notification): void {
-    if (notification.path === visiblePath) return;
+    if (visiblePaths.includes(notification.path)) return;
     notifications
       .showNotification(toLocalNotification(notification))
       .catch(crashReports.reportError);
@@ -42,6 +42,8 @@ export function useNotificationDelivery(): void {
     displayNotification(notification);
   });
   useEffect(() => {
-    if (visiblePath) notifications.dismissNotification(visiblePath).catch(crashReports.reportError);
-  }, [crashReports, notifications, visiblePath]);
+    for (const path of visiblePaths) {
+      notifications.dismissNotification(path).catch(crashReports.reportError);
+    }
+  }, [crashReports, notifications, visiblePaths]);
 }

@@ -1,8 +1,10 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { linkPaths } from '@samesky/contract';
-import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { compact, uniq } from 'es-toolkit/array';
+import { useCallback, useContext, useMemo, useSyncExternalStore } from 'react';
 
 import { useIsInForeground } from '../../../shared/hooks/useIsScreenVisible';
+import { useShell } from '../../../shared/shell/ShellContext';
 
 function getNotificationPath(route: { name: string; params?: object } | undefined): string | null {
   const {
@@ -24,8 +26,10 @@ function getNotificationPath(route: { name: string; params?: object } | undefine
   }
 }
 
-/** The path of the screen that the user is looking at, if a notification can lead to it. */
-export function useVisiblePath(): string | null {
+/** The paths of the screens in view to which a notification can lead. */
+export function useVisiblePaths(): string[] {
+  const { findMainRoute } = useShell();
+  const isInForeground = useIsInForeground();
   const navigation = useContext(NavigationContainerRefContext);
   const subscribeToNavigation = useCallback(
     (listener: () => void) => {
@@ -34,8 +38,14 @@ export function useVisiblePath(): string | null {
     },
     [navigation],
   );
-  const path = useSyncExternalStore(subscribeToNavigation, () =>
+  const focusedPath = useSyncExternalStore(subscribeToNavigation, () =>
     getNotificationPath(navigation?.getCurrentRoute()),
   );
-  return useIsInForeground() ? path : null;
+  const mainPath = useSyncExternalStore(subscribeToNavigation, () =>
+    getNotificationPath(findMainRoute?.(navigation?.getRootState()?.routes ?? [])),
+  );
+  return useMemo(
+    () => (isInForeground ? uniq(compact([focusedPath, mainPath])) : []),
+    [focusedPath, isInForeground, mainPath],
+  );
 }
