@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useBackButton } from '../../shared/hooks/useBackButton';
 import type { OverlayProps } from '../../shared/shell/ShellContext';
 import { BottomSheetSurface } from './BottomSheetSurface';
+import { useOverlayRegistration } from './openOverlays';
 
 export function PhoneOverlay({
   accessibilityLabel,
@@ -15,6 +16,7 @@ export function PhoneOverlay({
 }: OverlayProps): ReactElement {
   const overlayId = useId();
   useBackButton(onClose);
+  useOverlayRegistration();
   return (
     <Portal>
       <View
