@@ -24,7 +24,7 @@ import { watchCluster } from './redis/watchCluster';
 import { exitWithError, handleShutdownSignals } from './shutdown';
 
 const WEB_DIRECTORY = path.join(BACKEND_DIRECTORY, '../dist/web');
-/** A batch of sends runs up to four queries at once, and each locked chat occupies one more. */
+/** A batch of sends runs up to four short queries at once, and a locked chat holds one connection. */
 const SEND_POOL_SIZE = { min: 4, max: 8 };
 
 async function main(): Promise<void> {

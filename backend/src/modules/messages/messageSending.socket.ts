@@ -18,7 +18,7 @@ import { createSendQueue } from './sendQueue.service';
 const MAX_QUEUED_SENDS = 20_000;
 const SERVER_FAULT_RETRY_MS = 1000;
 
-/** Reads the id from a payload that is otherwise invalid, so that the refusal can name it. */
+/** The status names the id exactly as the client sent it, even if the payload is invalid. */
 const echoedIdSchema = z
   .object({ clientMessageId: z.string().max(100) })
   .catch({ clientMessageId: '' });
@@ -71,6 +71,7 @@ export function registerSendEvent(context: AppContext): void {
 
   async function handleSend(socket: UserSocket, payload: unknown): Promise<void> {
     const { userId } = socket.data;
+    const { clientMessageId } = echoedIdSchema.parse(payload);
     const stopTimer = context.metrics?.sendDuration.startTimer();
     queuedSendCount += 1;
     try {
@@ -78,10 +79,8 @@ export function registerSendEvent(context: AppContext): void {
         throw new AppError('SERVER_BUSY', `More than ${MAX_QUEUED_SENDS} messages are queued`);
       }
       await runInOrder(userId, () => context.rateLimiter.enforceLimit('messagesPerUser', userId));
-      const message = parseMessage(userId, payload);
-      emitStatus(context, socket, message.clientMessageId, await queueSend(message));
+      emitStatus(context, socket, clientMessageId, await queueSend(parseMessage(userId, payload)));
     } catch (error) {
-      const { clientMessageId } = echoedIdSchema.parse(payload);
       emitStatus(context, socket, clientMessageId, reportError(context.logger, error));
     } finally {
       queuedSendCount -= 1;

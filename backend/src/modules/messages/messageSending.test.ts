@@ -230,6 +230,15 @@ describe('group commit', () => {
     expect(status).toMatchObject({ status: 'failed', retryAfterMs: expect.any(Number) });
   });
 
+  it('echoes an uppercase clientMessageId unchanged', async () => {
+    const { adminSocket, chatId } = await createTestConversation(backend);
+    const clientMessageId = crypto.randomUUID().toUpperCase();
+
+    const status = await trySendMessage(adminSocket, { chatId, clientMessageId });
+
+    expect(status).toMatchObject({ clientMessageId, status: 'sent' });
+  });
+
   it('makes readers refetch when the outcome of a commit is unknown', async () => {
     const { adminSocket, chatId, memberSocket } = await createTestConversation(backend);
     jest

@@ -1,15 +1,21 @@
 import { zip } from 'es-toolkit';
 
 import { AppError } from '../../appError';
-import { createBatcher, createKeyedBatcher } from '../../batcher';
+import { createKeyedBatcher } from '../../batcher';
 import type { AppContext } from '../../context';
 import { isRowError, reportError } from '../../errorMapping';
 import type { LockMode } from './messageSending.repository';
 import { sendMessages, type NewMessage, type SendOutcome } from './messageSending.service';
 
 const MAX_BATCH_SIZE = 500;
+/** While PostgreSQL stores one partition's batch, the main thread broadcasts the other's. */
+const PARTITION_COUNT = 2;
 
 type BatchOutcomes = Map<NewMessage, SendOutcome | undefined>;
+
+export function getPartition(chatId: string): string {
+  return String(Number.parseInt(chatId.slice(-4), 16) % PARTITION_COUNT);
+}
 
 async function sendBatch(
   context: AppContext,
@@ -56,7 +62,7 @@ async function sendChatBatch(context: AppContext, messages: NewMessage[]): Promi
 }
 
 /**
- * Concurrent sends of all chats share one commit, which never waits for a chat's lock. A locked
+ * Concurrent sends of many chats share one commit, which never waits for a chat's lock. A locked
  * chat's messages move to a queue of their own, and later ones follow them there to keep the order.
  */
 export function createSendQueue(
@@ -65,7 +71,7 @@ export function createSendQueue(
   const chatQueues = createKeyedBatcher(MAX_BATCH_SIZE, (messages: NewMessage[]) =>
     sendChatBatch(context, messages),
   );
-  const addToSharedBatch = createBatcher(MAX_BATCH_SIZE, (messages: NewMessage[]) =>
+  const sharedQueues = createKeyedBatcher(MAX_BATCH_SIZE, (messages: NewMessage[]) =>
     sendSharedBatch(
       context,
       messages.filter(message => !chatQueues.hasPendingItems(message.chatId)),
@@ -73,7 +79,7 @@ export function createSendQueue(
   );
 
   return async message =>
-    (await addToSharedBatch(message)).get(message) ??
+    (await sharedQueues.addItem(getPartition(message.chatId), message)).get(message) ??
     (await chatQueues.addItem(message.chatId, message)).get(message) ??
     new AppError('CHAT_NOT_FOUND', `Chat ${message.chatId} was deleted during the send`);
 }

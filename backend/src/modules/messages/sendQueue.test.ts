@@ -5,13 +5,17 @@ import {
   listTestMessages,
   trySendMessage,
 } from '../../../../test/factories/messages';
+import { getPartition } from './sendQueue.service';
 
 const backend = setUpTestBackend();
 
 /** `sendElsewhere` goes through the shared batch, so earlier sends have then left that batch. */
 async function createTwoChats() {
   const { admin, adminSocket, chatId } = await createTestConversation(backend);
-  const otherChat = await createTestChat(admin);
+  let otherChat = await createTestChat(admin);
+  while (getPartition(otherChat.id) !== getPartition(chatId)) {
+    otherChat = await createTestChat(admin);
+  }
   return {
     admin,
     chatId,
