@@ -1,7 +1,7 @@
 import type { RgbImage } from '../../imaging/decodeImage';
 import type { TextBox } from './textBox';
 
-function interpolate(start = 0, end = 0, fraction: number): number {
+function interpolateValue(start = 0, end = 0, fraction: number): number {
   return start + fraction * (end - start);
 }
 
@@ -21,9 +21,9 @@ function copyPixel(
   for (let channel = 0; channel < 3; channel++) {
     const topIndex = 3 * (top * width + left) + channel;
     const bottomIndex = topIndex + 3 * width;
-    target[offset + channel] = interpolate(
-      interpolate(pixels[topIndex], pixels[topIndex + 3], column - left),
-      interpolate(pixels[bottomIndex], pixels[bottomIndex + 3], column - left),
+    target[offset + channel] = interpolateValue(
+      interpolateValue(pixels[topIndex], pixels[topIndex + 3], column - left),
+      interpolateValue(pixels[bottomIndex], pixels[bottomIndex + 3], column - left),
       row - top,
     );
   }
