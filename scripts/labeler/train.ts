@@ -3,7 +3,8 @@ import { parseArgs } from 'node:util';
 import {
   TOPIC_MODEL_DIRECTORY,
   writeTopicModel,
-} from '../../backend/src/labeler/topics/topicModel';
+} from '../../backend/src/labeler/topics/topicModelFiles';
+import { exitWithError } from '../../backend/src/shutdown';
 import { listPhotos, resolveSubsetDirectory } from './topics/photoSet';
 import { trainTopicModel } from './topics/trainTopicModel';
 
@@ -27,7 +28,4 @@ async function runTraining(): Promise<void> {
   console.log(`Wrote the model to ${TOPIC_MODEL_DIRECTORY}.`);
 }
 
-runTraining().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exit(1);
-});
+runTraining().catch(exitWithError);

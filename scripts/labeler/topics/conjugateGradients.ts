@@ -1,22 +1,18 @@
-import {
-  addScaledVector,
-  computeDotProduct,
-  getRow,
-  multiplyMatrices,
-  stackRows,
-  type Matrix,
-} from './matrix';
+import { addScaledVector, computeDotProduct } from '../../../backend/src/labeler/topics/vectors';
 
-const MAX_ITERATION_COUNT = 500;
 const RELATIVE_TOLERANCE = 1e-3;
 
+/** Multiplies each of `vectors` by one symmetric, positive definite matrix. */
+export type LinearOperator = (vectors: Float32Array[]) => Promise<Float32Array[]>;
+
 /**
- * Solves `matrix × solution = target` for each of `targets`, by the conjugate gradient method.
- * `matrix` must be symmetric and positive definite.
+ * Solves `applyMatrix(solution) = target` for each of `targets` by the conjugate gradient method.
+ * After `maxIterationCount` iterations it returns the current approximations.
  */
 export async function solveLinearSystems(
-  matrix: Matrix,
+  applyMatrix: LinearOperator,
   targets: Float32Array[],
+  maxIterationCount: number,
 ): Promise<Float32Array[]> {
   const systems = targets.map(target => ({
     solution: new Float32Array(target.length),
@@ -26,24 +22,22 @@ export async function solveLinearSystems(
     squaredTolerance: computeDotProduct(target, target) * RELATIVE_TOLERANCE ** 2,
   }));
 
-  for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
+  for (let iteration = 0; iteration < maxIterationCount; iteration++) {
     const unsolvedSystems = systems.filter(system => system.squaredError > system.squaredTolerance);
-    if (unsolvedSystems.length === 0) return systems.map(system => system.solution);
+    if (unsolvedSystems.length === 0) break;
 
-    const products = await multiplyMatrices(
-      stackRows(unsolvedSystems.map(system => system.direction)),
-      matrix,
-    );
-    unsolvedSystems.forEach((system, index) => {
+    const products = await applyMatrix(unsolvedSystems.map(system => system.direction));
+    for (const [index, system] of unsolvedSystems.entries()) {
+      const product = products[index];
+      if (!product) throw new Error(`applyMatrix returned no product for vector ${index}.`);
       const { solution, residual, direction, squaredError } = system;
-      const product = getRow(products, index);
       const stepSize = squaredError / computeDotProduct(direction, product);
       addScaledVector(solution, direction, stepSize);
       addScaledVector(residual, product, -stepSize);
       system.squaredError = computeDotProduct(residual, residual);
       system.direction = residual.slice();
       addScaledVector(system.direction, direction, system.squaredError / squaredError);
-    });
+    }
   }
-  throw new Error(`Conjugate gradients did not converge in ${MAX_ITERATION_COUNT} iterations.`);
+  return systems.map(system => system.solution);
 }

@@ -2,6 +2,9 @@ import { Tensor, type InferenceSession } from 'onnxruntime-node';
 
 import { createNode, createSession } from '../../../backend/src/labeler/topics/onnxGraph';
 
+/** Fixed, because the partitioning of a product can change its rounding. */
+const THREAD_COUNT = 2;
+
 /** A dense matrix in row-major order. */
 export interface Matrix {
   values: Float32Array;
@@ -20,12 +23,15 @@ async function getProductSession(transposed: TransposedOperand): Promise<Inferen
     transA: Number(transposed === 'left'),
     transB: Number(transposed === 'right'),
   };
-  const session = await createSession({
-    nodes: [createNode('Gemm', ['left', 'right'], 'product', attributes)],
-    constants: [],
-    inputShapes: { left: ['leftRows', 'leftColumns'], right: ['rightRows', 'rightColumns'] },
-    outputNames: ['product'],
-  });
+  const session = await createSession(
+    {
+      nodes: [createNode('Gemm', ['left', 'right'], 'product', attributes)],
+      constants: [],
+      inputShapes: { left: ['leftRows', 'leftColumns'], right: ['rightRows', 'rightColumns'] },
+      outputNames: ['product'],
+    },
+    THREAD_COUNT,
+  );
   productSessions.set(transposed, session);
   return session;
 }
@@ -48,35 +54,23 @@ export async function multiplyMatrices(
   };
 }
 
+export function createMatrix(rowCount: number, columnCount: number): Matrix {
+  return { values: new Float32Array(rowCount * columnCount), rowCount, columnCount };
+}
+
+export function setRow(matrix: Matrix, rowIndex: number, row: Float32Array): void {
+  matrix.values.set(row, rowIndex * matrix.columnCount);
+}
+
 export function stackRows(rows: Float32Array[]): Matrix {
-  const columnCount = rows[0]?.length ?? 0;
-  const values = new Float32Array(rows.length * columnCount);
-  rows.forEach((row, index) => values.set(row, index * columnCount));
-  return { values, rowCount: rows.length, columnCount };
+  const matrix = createMatrix(rows.length, rows[0]?.length ?? 0);
+  rows.forEach((row, rowIndex) => setRow(matrix, rowIndex, row));
+  return matrix;
 }
 
-/** Returns a view of the row, not a copy. */
-export function getRow({ values, columnCount }: Matrix, index: number): Float32Array {
-  return values.subarray(index * columnCount, (index + 1) * columnCount);
-}
-
-/** Adds `factor * vector` to `target` in place. */
-export function addScaledVector(target: Float32Array, vector: Float32Array, factor: number): void {
-  for (let index = 0; index < target.length; index++) {
-    target[index] = (target[index] ?? 0) + factor * (vector[index] ?? 0);
-  }
-}
-
-export function computeMeanVector(vectors: Float32Array[]): Float32Array {
-  const mean = new Float32Array(vectors[0]?.length ?? 0);
-  for (const vector of vectors) addScaledVector(mean, vector, 1 / vectors.length);
-  return mean;
-}
-
-export function computeDotProduct(first: Float32Array, second: Float32Array): number {
-  let dotProduct = 0;
-  for (let index = 0; index < first.length; index++) {
-    dotProduct += (first[index] ?? 0) * (second[index] ?? 0);
-  }
-  return dotProduct;
+/** Returns views of the rows, not copies. */
+export function splitRows({ values, rowCount, columnCount }: Matrix): Float32Array[] {
+  return Array.from({ length: rowCount }, (_, index) =>
+    values.subarray(index * columnCount, (index + 1) * columnCount),
+  );
 }

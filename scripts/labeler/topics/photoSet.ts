@@ -3,14 +3,12 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import { findTopic } from '@samesky/contract';
-
-import { groupItems } from './groupItems';
+import { groupBy } from 'es-toolkit';
 
 /** Matches `<category>/<topic>/<source>__<id>.<extension>`; the source prefix is optional. */
 const PHOTO_PATH_PATTERN = /^[^/]+\/([^/]+)\/(?:([^/]+?)__)?[^/]+\.(?:heic|jpe?g|png|webp)$/i;
 const DEFAULT_SOURCE = 'unknown';
 const UNSEEN_SOURCE_MIN_PHOTO_COUNT = 20;
-const HELD_OUT_INTERVAL = 5;
 
 export interface Photo {
   filePath: string;
@@ -52,19 +50,11 @@ export async function listPhotos(directory: string, excludedSources: string[]): 
   return photos;
 }
 
-/** Holds out every fifth photo, for choosing thresholds without the validation photos. */
-export function splitByInterval(photos: Photo[]): PhotoSplit {
-  return {
-    trainingPhotos: photos.filter((_, index) => index % HELD_OUT_INTERVAL !== 0),
-    heldOutPhotos: photos.filter((_, index) => index % HELD_OUT_INTERVAL === 0),
-  };
-}
-
 /** Holds out each topic's second-largest source, where that has at least 20 photos. */
 export function splitBySource(photos: Photo[]): PhotoSplit {
-  const heldOutPhotos = [...groupItems(photos, photo => photo.label).values()].flatMap(
+  const heldOutPhotos = Object.values(groupBy(photos, photo => photo.label)).flatMap(
     topicPhotos => {
-      const sourceGroups = [...groupItems(topicPhotos, photo => photo.source).values()];
+      const sourceGroups = Object.values(groupBy(topicPhotos, photo => photo.source));
       const [, secondLargestGroup = []] = sourceGroups.sort(
         (first, second) => second.length - first.length,
       );

@@ -5,7 +5,6 @@ export function startProgressBar(title: string, stepCount: number): SingleBar {
     format: `${title.padEnd(24)} {bar} {value}/{total}, {eta_formatted} left`,
     noTTYOutput: true,
     notTTYSchedule: 15_000,
-    stopOnComplete: true,
   });
   progressBar.start(stepCount, 0);
   return progressBar;

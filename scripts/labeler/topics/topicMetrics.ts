@@ -1,9 +1,9 @@
 import { findTopic } from '@samesky/contract';
+import { groupBy } from 'es-toolkit';
 
 import { NUDITY_SCORE_THRESHOLD } from '../../../backend/src/labeler/topics/nudityThreshold';
 import { getBroadLabelOfTopic } from '../../../backend/src/labeler/topics/selectLabels';
 import type { TopicClassification } from '../../../backend/src/labeler/topics/topicClassifier';
-import { groupItems } from './groupItems';
 
 export interface PhotoResult extends TopicClassification {
   expectedLabel: string;
@@ -82,7 +82,7 @@ export function listWeakTopics(
   results: PhotoResult[],
   minAccuracy: number,
 ): (Proportion & { label: string })[] {
-  return [...groupItems(results, result => result.expectedLabel)]
+  return Object.entries(groupBy(results, result => result.expectedLabel))
     .map(([label, topicResults]) => ({
       label,
       ...computeProportion(topicResults, isFirstTopicCorrect),

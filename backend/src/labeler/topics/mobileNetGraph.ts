@@ -4,8 +4,6 @@ import { z } from 'zod';
 import { readNsfwModel, type WeightTensor } from './nsfwModel';
 import { createConstant, createNode, type OnnxGraph } from './onnxGraph';
 
-const FEATURE_LAYER_PATTERN = /expanded_conv_((11|13)\/depthwise|(13|14|16)\/expand)\//;
-
 const graphNodeSchema = z.object({
   name: z.string(),
   op: z.string(),
@@ -83,24 +81,22 @@ export async function buildMobileNetGraph(): Promise<OnnxGraph> {
   // because it defines a property for each character of the base64 shards.
   const { MobileNetV2MidModel } = await import('nsfwjs/models/mobilenet_v2_mid');
   const { topology, weights } = await readNsfwModel(MobileNetV2MidModel);
-  const graphNodes = topologySchema.parse(topology).node;
-  const featureLayerNames = graphNodes
-    .filter(node => node.op !== 'Const' && FEATURE_LAYER_PATTERN.test(node.name))
-    .map(node => node.name);
-  const pooledNames = featureLayerNames.map(name => `${name}:pooled`);
-
   return {
-    nodes: [
-      ...graphNodes.flatMap(node => convertNode(node, weights)),
-      ...featureLayerNames.map(name => createNode('GlobalAveragePool', [name], `${name}:pooled`)),
-      createNode('Concat', pooledNames, 'features', { axis: 1 }),
-    ],
+    nodes: topologySchema.parse(topology).node.flatMap(node => convertNode(node, weights)),
     constants: [
       ...weights.map(({ name, shape, values }) => createConstant(name, shape, values)),
       createConstant('relu6Minimum', [], Float32Array.of(0)),
       createConstant('relu6Maximum', [], Float32Array.of(6)),
     ],
     inputShapes: { input: [1, 3, 'height', 'width'] },
-    outputNames: ['features', 'nsfwProbabilities'],
+    outputNames: ['nsfwProbabilities'],
   };
+}
+
+/** Returns the full name of the output of `layerPath`, such as "expanded_conv_12/add". */
+export function findLayerName(network: OnnxGraph, layerPath: string): string {
+  const outputNames = network.nodes.flatMap(node => node.output ?? []);
+  const layerName = outputNames.find(name => name.endsWith(`/MobilenetV2/${layerPath}`));
+  if (!layerName) throw new Error(`The network has no layer "${layerPath}".`);
+  return layerName;
 }

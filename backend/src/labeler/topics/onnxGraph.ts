@@ -49,8 +49,7 @@ export function createConstant(
   };
 }
 
-/** The session runs on the calling thread only. */
-export function createSession(graph: OnnxGraph): Promise<InferenceSession> {
+export function createSession(graph: OnnxGraph, threadCount = 1): Promise<InferenceSession> {
   const elemType = onnx.TensorProto.DataType.FLOAT;
   const input = Object.entries(graph.inputShapes).map(([name, shape]) => {
     const dim = shape.map(size =>
@@ -64,5 +63,5 @@ export function createSession(graph: OnnxGraph): Promise<InferenceSession> {
     opsetImport: [{ version: ONNX_OPSET_VERSION }],
     graph: { name: 'graph', node: graph.nodes, initializer: graph.constants, input, output },
   }).finish();
-  return InferenceSession.create(model, { intraOpNumThreads: 1, interOpNumThreads: 1 });
+  return InferenceSession.create(model, { intraOpNumThreads: threadCount });
 }

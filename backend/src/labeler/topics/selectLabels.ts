@@ -2,9 +2,9 @@ import { findTopic, getBroadLabel } from '@samesky/contract';
 
 import type { TopicPrediction } from './topicModel';
 
-const FIRST_TOPIC_MIN_PROBABILITY = 0.55;
+const FIRST_TOPIC_MIN_PROBABILITY = 0.5;
 const FURTHER_TOPIC_MIN_PROBABILITY = 0.25;
-const BROAD_LABEL_MIN_PROBABILITY = 0.6;
+const BROAD_LABEL_MIN_PROBABILITY = 0.5;
 const MAX_TOPIC_LABEL_COUNT = 3;
 /** The number of specific topics in `labels` and `alternativeLabels` together. */
 const CANDIDATE_COUNT = 6;

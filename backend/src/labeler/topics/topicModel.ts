@@ -1,30 +1,24 @@
-import { readFile, writeFile } from 'node:fs/promises';
-import path from 'node:path';
+import { computeDotProduct, computeMeanVector, scaleVector } from './vectors';
 
-import { z } from 'zod';
+/** Converts regression scores to logits whose softmax is a calibrated probability. */
+const LOGIT_SCALE = 24;
 
-import { BACKEND_DIRECTORY } from '../../paths';
+/** The statistics of the training features, one value per feature. */
+export interface FeatureStatistics {
+  means: Float32Array;
+  standardDeviations: Float32Array;
+}
 
-export const TOPIC_MODEL_DIRECTORY = path.join(BACKEND_DIRECTORY, 'src/labeler/topics/model');
-const MANIFEST_FILE_NAME = 'manifest.json';
-const WEIGHTS_FILE_NAME = 'weights.bin';
-
-const manifestSchema = z.object({
-  featureCount: z.int().positive(),
-  topics: z.array(z.object({ label: z.string(), scale: z.number(), bias: z.number() })),
-});
-
-/** A topic's logit is `scale * dot(weights, features) + bias`. */
+/** A topic's score is `scale` times the dot product of `weights` and the normalized features. */
 export interface TopicWeights {
   label: string;
   scale: number;
-  bias: number;
   weights: Int8Array;
 }
 
 /** A linear classifier of image features. */
 export interface TopicModel {
-  featureCount: number;
+  statistics: FeatureStatistics;
   topics: TopicWeights[];
 }
 
@@ -33,64 +27,38 @@ export interface TopicPrediction {
   probability: number;
 }
 
-export async function readTopicModel(directory: string): Promise<TopicModel> {
-  const manifest = await readFile(path.join(directory, MANIFEST_FILE_NAME), 'utf8');
-  const { featureCount, topics } = manifestSchema.parse(JSON.parse(manifest));
-  const weights = new Int8Array(await readFile(path.join(directory, WEIGHTS_FILE_NAME)));
-  const expectedLength = topics.length * featureCount;
-  if (weights.length !== expectedLength) {
-    throw new Error(
-      `${WEIGHTS_FILE_NAME} has ${weights.length} bytes; expected ${expectedLength}.`,
-    );
+/** Standardizes each feature, then scales the vector to unit length. */
+export function normalizeFeatures(
+  features: Float32Array,
+  statistics: FeatureStatistics,
+): Float32Array {
+  const { means, standardDeviations } = statistics;
+  if (features.length !== means.length) {
+    throw new Error(`Received ${features.length} features; the model expects ${means.length}.`);
   }
-  return {
-    featureCount,
-    topics: topics.map((topic, index) => ({
-      ...topic,
-      weights: weights.subarray(index * featureCount, (index + 1) * featureCount),
-    })),
-  };
-}
-
-export async function writeTopicModel(directory: string, model: TopicModel): Promise<void> {
-  const manifest: z.infer<typeof manifestSchema> = {
-    featureCount: model.featureCount,
-    topics: model.topics.map(({ label, scale, bias }) => ({ label, scale, bias })),
-  };
-  await writeFile(
-    path.join(directory, MANIFEST_FILE_NAME),
-    `${JSON.stringify(manifest, null, 2)}\n`,
-  );
-  await writeFile(
-    path.join(directory, WEIGHTS_FILE_NAME),
-    model.topics.map(topic => topic.weights),
-  );
-}
-
-export function computeSoftmax(logits: number[]): number[] {
-  const maximumLogit = Math.max(...logits);
-  const exponentials = logits.map(logit => Math.exp(logit - maximumLogit));
-  const total = exponentials.reduce((sum, value) => sum + value, 0);
-  return exponentials.map(value => value / total);
-}
-
-function computeLogit({ weights, scale, bias }: TopicWeights, features: Float32Array): number {
-  let dotProduct = 0;
+  const standardScores = new Float32Array(features.length);
   for (let index = 0; index < features.length; index++) {
-    dotProduct += (weights[index] ?? 0) * (features[index] ?? 0);
+    standardScores[index] =
+      ((features[index] ?? 0) - (means[index] ?? 0)) / (standardDeviations[index] ?? 1);
   }
-  return scale * dotProduct + bias;
+  const norm = Math.sqrt(computeDotProduct(standardScores, standardScores));
+  return norm === 0 ? standardScores : scaleVector(standardScores, 1 / norm);
 }
 
-/** Returns every topic of `model`, most probable first. */
-export function predictTopics(model: TopicModel, features: Float32Array): TopicPrediction[] {
-  if (features.length !== model.featureCount) {
-    throw new Error(
-      `Received ${features.length} features; the model expects ${model.featureCount}.`,
-    );
-  }
-  const probabilities = computeSoftmax(model.topics.map(topic => computeLogit(topic, features)));
-  return model.topics
-    .map(({ label }, index) => ({ label, probability: probabilities[index] ?? 0 }))
+/**
+ * Returns every topic of `model`, most probable first.
+ * `viewFeatures` holds one feature vector for each view of the same image.
+ */
+export function predictTopics(model: TopicModel, viewFeatures: Float32Array[]): TopicPrediction[] {
+  const input = computeMeanVector(
+    viewFeatures.map(features => normalizeFeatures(features, model.statistics)),
+  );
+  const exponentials = model.topics.map(({ label, scale, weights }) => ({
+    label,
+    value: Math.exp(LOGIT_SCALE * scale * computeDotProduct(weights, input)),
+  }));
+  const total = exponentials.reduce((sum, { value }) => sum + value, 0);
+  return exponentials
+    .map(({ label, value }) => ({ label, probability: value / total }))
     .sort((first, second) => second.probability - first.probability);
 }
