@@ -28,26 +28,33 @@ test.describe('signed out', () => {
   });
 });
 
-for (const { name, path, buttonName } of [
-  { name: 'Camera', path: '/', buttonName: 'Take photo' },
-  { name: 'Discover', path: '/discover', buttonName: 'Turn on location' },
-  { name: 'Profile', path: '/profile', buttonName: 'Find chats and channels' },
-  { name: 'the chat editor', path: '/chat-editor', buttonName: 'Create chat' },
-]) {
-  test(`${name} has no serious violation`, async ({ page }) => {
-    await page.goto(path);
+test('the tabs have no serious violation', async ({ page }) => {
+  await page.goto('/chats');
+
+  for (const { name, buttonName } of [
+    { name: 'Chats', buttonName: 'Open the camera' },
+    { name: 'Discover', buttonName: 'Turn on location' },
+    { name: 'Selfie', buttonName: "I'm 18 or older" },
+    { name: 'Profile', buttonName: 'Find chats and channels' },
+  ]) {
+    await page.getByRole('tab', { name }).click();
     await getButton(page, buttonName).waitFor();
+    expect.soft(await findSeriousViolations(page), name).toEqual([]);
+  }
+});
 
-    expect(await findSeriousViolations(page)).toEqual([]);
-  });
-}
-
-test('Suggestions has no serious violation', async ({ page }) => {
+test('the screens from the camera to a new chat have no serious violation', async ({ page }) => {
   await page.goto('/');
+  await getButton(page, 'Take photo').waitFor();
+  expect.soft(await findSeriousViolations(page), 'Camera').toEqual([]);
+
   await getButton(page, 'Take photo').click();
   await getButton(page, 'Create chat for this topic').waitFor();
+  expect.soft(await findSeriousViolations(page), 'Suggestions').toEqual([]);
 
-  expect(await findSeriousViolations(page)).toEqual([]);
+  await getButton(page, 'Create chat for this topic').click();
+  await getTextbox(page, 'Name').waitFor();
+  expect.soft(await findSeriousViolations(page), 'Chat editor').toEqual([]);
 });
 
 test('the list, a conversation and a thread have no serious violation', async ({

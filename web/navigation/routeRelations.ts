@@ -37,6 +37,7 @@ const HOME_TABS: Record<string, TabName> = {
   PostEditor: 'Chats',
   PostDiscussion: 'Chats',
   SelfieRoom: 'Selfie',
+  EmailVerify: 'Profile',
   Devices: 'Profile',
   BlockedUsers: 'Profile',
 } satisfies Partial<Record<RouteName, TabName>>;

@@ -31,6 +31,10 @@ export async function createLaunchOptions(
     executablePath: findChromium(),
     args: [
       '--disable-gpu',
+      // The address bar's popups cost a second of CPU time for each window, even a headless one.
+      '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,MediaRouter,PaintHolding',
+      // That replaces Playwright's own list, so this keeps background services off the network.
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
       '--use-fake-device-for-media-stream',
       `--use-file-for-fake-video-capture=${videoPath}`,
     ],
