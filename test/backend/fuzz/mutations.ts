@@ -2,7 +2,7 @@ import { cloneDeep, isPlainObject } from 'es-toolkit';
 import { set } from 'es-toolkit/compat';
 import fc from 'fast-check';
 
-/** A longer search: `FUZZ_SEED=7 FUZZ_RUNS=1000 npx jest test/backend/fuzz`. */
+/** A longer search: `FUZZ_SEED=7 FUZZ_RUNS=1000 npx jest fuzz --testTimeout 600000`. */
 export function getRunParameters(defaultRunCount: number) {
   return {
     seed: Number(process.env.FUZZ_SEED ?? 1),
