@@ -1,6 +1,8 @@
 import type { Unsubscribe } from '../../src/platform/adapters';
 import type { Point } from '../overlays/menuAnchor';
 
+const PRIMARY_BUTTON = 0;
+
 function hasSelectedText(element: Element): boolean {
   const selection = document.getSelection();
   return selection?.type === 'Range' && selection.containsNode(element, true);
@@ -16,8 +18,13 @@ export function attachMouseHandlers(
   function handleMouseDown(event: MouseEvent): void {
     // macOS selects the word under a right click, so the selection is read before that.
     hadSelectedText = hasSelectedText(pressable);
-    // A held button must not count as a long press.
+    if (event.button !== PRIMARY_BUTTON) return;
+    // A held button must not count as a long press, so the responder system gets neither event.
     event.stopPropagation();
+    window.addEventListener('mouseup', release => release.stopPropagation(), {
+      capture: true,
+      once: true,
+    });
   }
 
   function handleClick(event: MouseEvent): void {
