@@ -21,7 +21,7 @@ import { createTaskTracker } from './taskTracker';
 
 /** Longer than a proxy's usual 60 s, so that the proxy never reuses a connection as it closes. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
-/** Room for a crowd that connects at once. The default is 511. */
+/** Holds a burst of simultaneous connections. The default is 511. */
 const CONNECTION_BACKLOG = 4096;
 const IDLE_CONNECTION_CHECK_MS = 20;
 

@@ -26,7 +26,7 @@ export interface AppDependencies {
   pushGateway: PushGateway;
   rateLimiter: RateLimiter;
   repositories: Repositories;
-  /** On connections that only message sends use, so that a crowd's requests cannot delay them. */
+  /** On connections that only message sends use, so that HTTP requests cannot delay them. */
   sendRepositories?: Repositories;
 }
 

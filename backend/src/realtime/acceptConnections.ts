@@ -57,7 +57,7 @@ async function confirmRooms(
     for (const room of difference(joinedRooms, confirmedRooms)) await socket.leave(room);
   } catch (error) {
     reportError(context.logger, error);
-    // Closing the transport makes the client reconnect; a new handshake then gives the verdict.
+    // Closing the transport makes the client reconnect; the new handshake repeats the checks.
     socket.conn.close();
   }
 }

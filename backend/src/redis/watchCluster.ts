@@ -10,7 +10,7 @@ const HEARTBEAT_TIMEOUT_MS = 10_000;
 const OUTAGE_RESET_INTERVAL_MS = 60_000;
 
 /**
- * Redis stores no broadcasts, so events are lost while it is down, and when an instance dies
+ * Redis stores no broadcasts, so events are lost while it is down, and when an instance crashes
  * between a commit and its broadcast. Both cases reset the connections: a client that reconnects
  * is authorized again and refetches. Returns the function to call before a graceful exit.
  */
