@@ -34,7 +34,7 @@ async function storeMessages(
   const insertionsById = new Map(insertions.map(insertion => [insertion.id, insertion]));
   return messages.flatMap(message => {
     const insertion = insertionsById.get(message.id);
-    return insertion ? { ...message, ...insertion, createdAt } : [];
+    return insertion ? { createdAt, ...message, ...insertion } : [];
   });
 }
 

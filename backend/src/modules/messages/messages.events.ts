@@ -52,7 +52,7 @@ function announceChatMessages(
 ): void {
   for (const frame of splitIntoFrames(chatMessages)) {
     const messages = frame.messages.map(message =>
-      toMessage({ ...message, ...NEW_MESSAGE_DEFAULTS, ownEmoji: null }),
+      toMessage({ ownEmoji: null, ...message, ...NEW_MESSAGE_DEFAULTS }),
     );
     context.io
       .to(getChatRooms(chatId))
