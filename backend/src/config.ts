@@ -40,6 +40,7 @@ const environmentSchema = z.object({
     .default(0),
   SUPPORT_EMAIL: z.email().optional(),
   SELFIE_CHAT_ENABLED: z.stringbool().default(true),
+  LABELER_WORKER_COUNT: z.coerce.number().int().min(1).default(1),
   RATE_LIMIT_MULTIPLIER: z.coerce.number().positive().default(1),
   APPLE_TEAM_ID: z
     .string()
@@ -80,6 +81,7 @@ export interface ServerConfig extends AppConfig {
   metricsHost: string;
   metricsPort?: number;
   redisUrl?: string;
+  labelerWorkerCount: number;
 }
 
 /** Throws an error that names every missing or invalid variable. A blank value counts as unset. */
@@ -107,6 +109,7 @@ export function loadConfig(environment: NodeJS.ProcessEnv): ServerConfig {
     metricsHost: variables.METRICS_HOST,
     metricsPort: variables.METRICS_PORT,
     redisUrl: variables.REDIS_URL,
+    labelerWorkerCount: variables.LABELER_WORKER_COUNT,
     trustProxy: variables.TRUST_PROXY,
     supportEmail: variables.SUPPORT_EMAIL ?? getMailboxAddress(variables.MAIL_FROM),
     isSelfieChatEnabled: variables.SELFIE_CHAT_ENABLED,

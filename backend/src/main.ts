@@ -40,7 +40,7 @@ async function main(): Promise<void> {
   const redis = config.redisUrl ? await connectRedis(config.redisUrl, io, logger) : undefined;
   const metrics = createMetrics({ io, pools: { general: pool, send: sendPool }, redis });
   const imageStore = await createDiskImageStore(config.imageDirectory);
-  const labelerPool = await startLabelerPool(logger);
+  const labelerPool = await startLabelerPool(logger, { workerCount: config.labelerWorkerCount });
   const app = createApp(
     {
       clock,
