@@ -33,4 +33,6 @@ const FIRST_NAMES = [
 const SUFFIXES = ['_m', '_walks', '92', '_r', '_outside', '_s', '07', '_here'];
 
 /** The users who only join, follow and react. */
-export const READER_USERNAMES = SUFFIXES.flatMap(suffix => FIRST_NAMES.map(name => name + suffix));
+export const READER_USERNAMES = SUFFIXES.flatMap((_suffix, round) =>
+  FIRST_NAMES.map((name, index) => name + SUFFIXES[(round + index) % SUFFIXES.length]),
+);

@@ -4,6 +4,7 @@ import { createApp } from '../../backend/src/app';
 import { systemClock as clock } from '../../backend/src/clock';
 import { createWebRouter } from '../../backend/src/http/webRouter';
 import { createLogger } from '../../backend/src/logger';
+import { discoverJobs } from '../../backend/src/modules/discover/discover.jobs';
 import { createStoredPushGateway } from '../../backend/src/modules/notifications/storedPushGateway';
 import { createRateLimiter } from '../../backend/src/rateLimiter';
 import { createSocketServer } from '../../backend/src/realtime/socketServer';
@@ -52,6 +53,7 @@ export async function startSeededBackend(): Promise<SeededBackend> {
     createWebRouter(path.resolve('dist/web')),
   );
   await seedIfEmpty(app.context);
+  for (const job of discoverJobs) await job.run(app.context);
   const url = `http://127.0.0.1:${await app.listen(0, '127.0.0.1')}`;
   return { url, labeler, mailer, close: app.close };
 }

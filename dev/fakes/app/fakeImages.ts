@@ -8,7 +8,7 @@ export interface FakeImageAdapter extends ImageAdapter {
 
 // The fake adapters represent a local file as a data URI.
 
-export function toDataUri(file: Buffer): string {
+function toDataUri(file: Buffer): string {
   return `data:image/jpeg;base64,${file.toString('base64')}`;
 }
 

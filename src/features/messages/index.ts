@@ -1,3 +1,4 @@
+export { ConversationSkeleton } from './components/ConversationSkeleton';
 export { ConversationView } from './components/ConversationView';
 export { ImageViewer } from './components/ImageViewer';
 export { LinkedText } from './components/LinkedText';

@@ -2,7 +2,7 @@ import { BackHandler } from 'react-native';
 
 import { createBackButtonAdapter } from './backButton';
 
-function subscribe() {
+function subscribeToBackButton() {
   const listener = jest.fn();
   const remove = jest.fn();
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener').mockReturnValue({ remove });
@@ -12,7 +12,7 @@ function subscribe() {
 }
 
 test('passes a press to the listener and consumes it', () => {
-  const { listener, pressBackButton } = subscribe();
+  const { listener, pressBackButton } = subscribeToBackButton();
 
   const isConsumed = pressBackButton?.();
 
@@ -21,7 +21,7 @@ test('passes a press to the listener and consumes it', () => {
 });
 
 test('releases the back button when the listener unsubscribes', () => {
-  const { remove, unsubscribe } = subscribe();
+  const { remove, unsubscribe } = subscribeToBackButton();
 
   unsubscribe();
 

@@ -5,6 +5,7 @@ import { getShownData, QueryView } from '../../../shared/components/QueryView';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import type { ScreenProps } from '../../../shared/navigation/routes';
+import { ConversationSkeleton } from '../../messages';
 import { Discussion } from '../components/Discussion';
 import { DiscussionHeader } from '../components/DiscussionHeader';
 import { usePost } from '../hooks/usePosts';
@@ -21,7 +22,9 @@ export function PostDiscussionScreen({ route }: ScreenProps<'PostDiscussion'>): 
       ) : (
         <ScreenHeader title={t('discussion.title')} />
       )}
-      <QueryView query={postQuery}>{post => <Discussion post={post} />}</QueryView>
+      <QueryView query={postQuery} skeleton={<ConversationSkeleton />}>
+        {post => <Discussion post={post} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { QueryView } from '../../../shared/components/QueryView';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { ConversationView, useChat } from '../../messages';
+import { ConversationSkeleton, ConversationView, useChat } from '../../messages';
 import { DmHeader } from '../components/DmHeader';
 import { GroupHeader } from '../components/GroupHeader';
 import { JoinBar } from '../components/JoinBar';
@@ -38,7 +38,7 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactEle
   return (
     <Screen>
       <ChatHeader chat={chatQuery.data} />
-      <QueryView query={chatQuery}>
+      <QueryView query={chatQuery} skeleton={<ConversationSkeleton />}>
         {chat => (
           <ConversationView
             chat={chat}
