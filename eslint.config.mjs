@@ -47,7 +47,6 @@ const DEVICE_LIBRARIES = [
   '@react-native-community/*',
   '@react-native-firebase/*',
   'expo-*',
-  '!expo-image',
   'react-native-haptic-feedback',
   'react-native-image-picker',
   'react-native-localize',

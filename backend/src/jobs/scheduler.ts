@@ -7,7 +7,7 @@ export interface Job {
 }
 
 /** Runs `job` unless an instance has already started it in the current interval. */
-export async function runJobIfDue(context: AppContext, job: Job): Promise<void> {
+async function runJobIfDue(context: AppContext, job: Job): Promise<void> {
   const intervalMs = job.intervalSeconds * 1000;
   const intervalIndex = Math.floor(context.clock.now().getTime() / intervalMs);
   const intervalStart = new Date(intervalIndex * intervalMs);

@@ -60,7 +60,7 @@ export const LISTING_COLUMNS = `
     SELECT WHERE channels.owner_id = $1
   ) AS "isJoined"`;
 
-export const IS_NOT_BANNED = `
+const IS_NOT_BANNED = `
   id <> ALL (ARRAY(
     SELECT chat_id FROM chat_bans WHERE user_id = $1
     UNION ALL
