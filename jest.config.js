@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Far from UTC, so that tests tell a local day from a UTC day on any machine.
 process.env.TZ = 'Pacific/Auckland';
 
@@ -16,6 +18,9 @@ const UNTRANSPILED_PACKAGES = [
 module.exports = {
   globalSetup: '<rootDir>/test/backend/globalSetup.js',
   globalTeardown: '<rootDir>/test/backend/globalTeardown.ts',
+  // Each worker opens up to 10 PostgreSQL connections.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  workerIdleMemoryLimit: '1500MB',
   testTimeout: 60_000,
   projects: [
     {
