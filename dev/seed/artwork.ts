@@ -14,17 +14,15 @@ const PALETTES = {
 export type ArtworkName = keyof typeof PALETTES;
 
 /** Draws a seascape as a JPEG, so that the seed needs no photograph. */
-export function drawArtwork(name: ArtworkName, height = 900): Promise<Buffer> {
+export function drawArtwork(name: ArtworkName): Promise<Buffer> {
   const { sky, sea, hills } = PALETTES[name];
-  const margin = (height - 900) / 2;
   const reflections = [250, 210, 170, 130, 90].map(
     (width, index) =>
       `<rect x="${690 - width / 2}" y="${615 + index * 48}" width="${width}" height="12" rx="6"
         fill="#fff0c9" opacity="${0.85 - index * 0.15}"/>`,
   );
   const svg = `
-    <svg xmlns="http://www.w3.org/2000/svg" width="1200" height="${height}"
-      viewBox="0 ${-margin} 1200 ${height}">
+    <svg xmlns="http://www.w3.org/2000/svg" width="1200" height="900">
       <linearGradient id="sky" x2="0" y2="1">
         <stop stop-color="${sky[0]}"/>
         <stop offset="0.55" stop-color="${sky[1]}"/>
@@ -34,12 +32,12 @@ export function drawArtwork(name: ArtworkName, height = 900): Promise<Buffer> {
         <stop stop-color="${sea[0]}"/>
         <stop offset="1" stop-color="${sea[1]}"/>
       </linearGradient>
-      <rect y="${-margin}" width="1200" height="${590 + margin}" fill="url(#sky)"/>
+      <rect width="1200" height="590" fill="url(#sky)"/>
       <circle cx="690" cy="500" r="235" fill="#fff0c9" opacity="0.2"/>
       <circle cx="690" cy="500" r="125" fill="#fff0c9"/>
       <path d="M0 375C95 325 180 345 250 410S420 540 545 590H0Z" fill="${hills}"/>
       <path d="M1200 455C1075 465 980 520 860 590H1200Z" fill="${hills}"/>
-      <rect y="590" width="1200" height="${310 + margin}" fill="url(#sea)"/>
+      <rect y="590" width="1200" height="310" fill="url(#sea)"/>
       ${reflections.join('')}
     </svg>`;
   return sharp(Buffer.from(svg)).jpeg({ quality: 92 }).toBuffer();

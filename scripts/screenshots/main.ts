@@ -14,7 +14,6 @@ import { startSeededBackend } from './seededBackend';
 import { listStateScenes } from './stateScenes';
 
 const OUTPUT_DIRECTORY = 'screenshots';
-const CAMERA_IMAGE_HEIGHT = 1800;
 const DEVICES: Device[] = [
   { name: 'phone', viewport: { width: 390, height: 844 }, safeAreaInsets: { top: 47, bottom: 34 } },
   { name: 'small', viewport: { width: 320, height: 568 }, safeAreaInsets: { top: 20, bottom: 0 } },
@@ -46,10 +45,7 @@ async function captureDevice(browser: Browser, device: Device, filters: RegExp[]
 
 async function main(): Promise<void> {
   const filters = process.argv.slice(2).map(pattern => new RegExp(pattern));
-  const launchOptions = await createLaunchOptions(
-    await drawArtwork('sunset', CAMERA_IMAGE_HEIGHT),
-    '.cache/camera',
-  );
+  const launchOptions = await createLaunchOptions(await drawArtwork('sunset'), '.cache/camera');
   const browser = await chromium.launch(launchOptions);
   for (const device of DEVICES) await captureDevice(browser, device, filters);
   await browser.close();
