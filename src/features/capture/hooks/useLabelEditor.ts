@@ -1,6 +1,7 @@
 import { LABEL_MAX_COUNT, type Capture } from '@samesky/contract';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { difference, union, without } from 'es-toolkit/array';
+import { useState } from 'react';
 
 import { restartQueries } from '../../../shared/api/liveQueries';
 import { useHttp } from '../../../shared/session/AccountContext';
@@ -23,7 +24,9 @@ export interface LabelEditor {
 export function useLabelEditor(capture: Capture): LabelEditor {
   const http = useHttp();
   const queryClient = useQueryClient();
-  const { variables, isPending, mutate } = useMutation({
+  // The mutation's own `variables` update asynchronously, so a quick second tap would lose an edit.
+  const [unsavedLabels, setUnsavedLabels] = useState<string[] | null>(null);
+  const { mutate } = useMutation({
     mutationFn: (labels: string[]) => updateCapture(http, capture.id, { labels }),
     // Mutations of one scope run in order, so the last edit is the one that the server keeps.
     scope: { id: `captureLabels:${capture.id}` },
@@ -34,14 +37,20 @@ export function useLabelEditor(capture: Capture): LabelEditor {
     },
   });
 
-  const labels = isPending ? variables : capture.labels;
+  function saveLabels(newLabels: string[]): void {
+    setUnsavedLabels(newLabels);
+    // This callback runs only for the latest edit.
+    mutate(newLabels, { onSettled: () => setUnsavedLabels(null) });
+  }
+
+  const labels = unsavedLabels ?? capture.labels;
   return {
     labels,
     alternativeLabels: difference(union(capture.labels, capture.alternativeLabels), labels),
     canAddLabel: labels.length < LABEL_MAX_COUNT,
-    isSaving: isPending,
-    appendLabel: label => mutate([...labels, label]),
-    prependLabel: label => mutate([label, ...labels]),
-    removeLabel: label => mutate(without(labels, label)),
+    isSaving: unsavedLabels !== null,
+    appendLabel: label => saveLabels([...labels, label]),
+    prependLabel: label => saveLabels([label, ...labels]),
+    removeLabel: label => saveLabels(without(labels, label)),
   };
 }
