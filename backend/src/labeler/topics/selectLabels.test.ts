@@ -17,6 +17,12 @@ describe('selectLabels', () => {
     expect(labels).toEqual(['pizza', 'food']);
   });
 
+  it('omits a broad label that is no shared interest when the topic is confident', () => {
+    const { labels } = selectLabels(createPredictions({ sunset: 0.9, clouds: 0.1 }));
+
+    expect(labels).toEqual(['sunset']);
+  });
+
   it('adds a second topic that is also probable', () => {
     const { labels } = selectLabels(createPredictions({ beach: 0.62, sea: 0.38 }));
 

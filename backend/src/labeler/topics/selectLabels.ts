@@ -5,12 +5,14 @@ import type { TopicPrediction } from './topicModel';
 const FIRST_TOPIC_MIN_PROBABILITY = 0.5;
 const FURTHER_TOPIC_MIN_PROBABILITY = 0.25;
 const BROAD_LABEL_MIN_PROBABILITY = 0.5;
+/** People gather under these. Beside a confident "sunset", "weather" would only add unrelated chats. */
+const INTEREST_LABELS = ['animals', 'food', 'nature', 'sport'];
 const MAX_TOPIC_LABEL_COUNT = 3;
 /** The number of specific topics in `labels` and `alternativeLabels` together. */
 const CANDIDATE_COUNT = 6;
 
 export interface LabelSelection {
-  /** Confident topics, most probable first, then the broad label if that is confident. */
+  /** Confident topics, most probable first, then at most one confident broad label. */
   labels: string[];
   /** The next most probable topics. */
   alternativeLabels: string[];
@@ -45,8 +47,11 @@ function selectBroadLabels(predictions: TopicPrediction[]): string[] {
 /** `predictions` must be sorted by descending probability. */
 export function selectLabels(predictions: TopicPrediction[]): LabelSelection {
   const topicLabels = selectTopicLabels(predictions);
+  const broadLabels = selectBroadLabels(predictions).filter(
+    label => topicLabels.length === 0 || INTEREST_LABELS.includes(label),
+  );
   return {
-    labels: [...topicLabels, ...selectBroadLabels(predictions)],
+    labels: [...topicLabels, ...broadLabels],
     alternativeLabels: predictions
       .slice(topicLabels.length, CANDIDATE_COUNT)
       .map(({ label }) => label),
