@@ -65,7 +65,7 @@ describe('classifyImage', () => {
     return classifier.classifyImage(await decodeImage(await drawing.png().toBuffer()));
   }
 
-  it('labels a sunset with its topic and its broad label', async () => {
+  it('labels a drawn sunset', async () => {
     const { labels } = await classifyDrawing(drawSunset());
 
     expect(labels).toEqual(['sunset']);
