@@ -64,6 +64,7 @@ async function reportTitleMatches(user: TestUser, photos: TitlePhoto[]): Promise
     if (chatLabels.some(chatLabel => chatLabel !== label)) wrongCount += 1;
     progressBar.increment();
   }
+  progressBar.stop();
   printProportion('Posters and covers whose chat is in the top three', foundCount, photos.length);
   printProportion('Posters and covers that match a wrong title', wrongCount, photos.length);
 }
@@ -76,6 +77,7 @@ async function reportIncidentalText(user: TestUser, photos: { filePath: string }
     if (labels.some(label => !findTopic(label))) textLabelCount += 1;
     progressBar.increment();
   }
+  progressBar.stop();
   printProportion('Validation photos that get a text label', textLabelCount, photos.length);
 }
 
