@@ -52,12 +52,12 @@ export function useMessageEvents({ cache, outbox }: Messaging): void {
   });
 
   // A device that was offline gets no `chat.closed`, and no screen can show this failure.
+  // The failed entry stays, because a user who was removed from a private chat can join it again.
   useSocketEvent('message.status', event => {
     if (event.status !== 'failed' || event.error.code !== 'CHAT_NOT_FOUND') return;
     const entry = findEntry(event.clientMessageId);
     if (!entry) return;
     cache.clearChat(entry.chatId);
-    discardUnsentContent(entry.chatId);
     showToast(t('status.chatUnavailable', { ns: 'messages' }), 'error');
   });
 }
